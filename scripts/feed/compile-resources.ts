@@ -1,0 +1,93 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { CompileContext } from './content-error';
+import { readCollection, sortByOrder } from './read-collection';
+import { listEntries, PDF_DIRECTORY, type SourceFile } from './source-layout';
+import { type ResourceSource, resourceSourceSchema } from './source-schemas';
+
+/** `sourcePath` is absolute. `outputPath` is relative to content.json, with forward slashes. */
+export type FeedFile = { sourcePath: string; outputPath: string };
+
+type ResourceItem = SourceFile & ResourceSource;
+type PdfFile = FeedFile & { sizeBytes: number };
+
+const HASH_LENGTH = 10;
+// PDF readers accept the signature anywhere in this many leading bytes.
+const PDF_HEADER_BYTES = 1024;
+
+/** Returns the resources, still with `{ en, fr }` values, and the PDFs that they refer to. */
+export function compileResources(context: CompileContext): {
+  resources: object[];
+  files: FeedFile[];
+} {
+  const items = sortByOrder(readCollection(context, 'resources', resourceSourceSchema));
+  checkCategories(context, items);
+
+  const resources: object[] = [];
+  const filesByOutputPath = new Map<string, FeedFile>();
+  for (const item of items) {
+    if (!item.file) {
+      resources.push({ ...item, kind: item.pdfUrl ? 'pdf' : 'web', url: item.pdfUrl ?? item.url });
+      continue;
+    }
+    const englishPdf = readPdfFile(context, item, item.file.en);
+    const frenchPdf =
+      item.file.fr === item.file.en ? englishPdf : readPdfFile(context, item, item.file.fr);
+    if (!englishPdf || !frenchPdf) continue;
+
+    for (const { sourcePath, outputPath } of [englishPdf, frenchPdf]) {
+      filesByOutputPath.set(outputPath, { sourcePath, outputPath });
+    }
+    resources.push({
+      ...item,
+      kind: 'pdf',
+      url: { en: `./${englishPdf.outputPath}`, fr: `./${frenchPdf.outputPath}` },
+      sizeBytes: { en: englishPdf.sizeBytes, fr: frenchPdf.sizeBytes },
+    });
+  }
+  return { resources, files: [...filesByOutputPath.values()] };
+}
+
+function readPdfFile(
+  context: CompileContext,
+  { id, filePath }: SourceFile,
+  fileName: string,
+): PdfFile | undefined {
+  // A lookup in the listing is case-sensitive on every platform and cannot leave the directory.
+  const entry = listEntries(context, PDF_DIRECTORY).find(
+    (candidate) => candidate.isFile() && candidate.name.normalize() === fileName.normalize(),
+  );
+  if (!entry) {
+    const message = `"${fileName}" is not in ${PDF_DIRECTORY}/. Copy the PDF there, or correct the name, including its case.`;
+    context.problems.push({ filePath, location: 'file', message });
+    return undefined;
+  }
+
+  const sourcePath = path.resolve(context.contentDirectory, PDF_DIRECTORY, entry.name);
+  const bytes = readFileSync(sourcePath);
+  if (!bytes.subarray(0, PDF_HEADER_BYTES).includes('%PDF-')) {
+    const message = `"${fileName}" is not a PDF. Export the document as PDF; renaming does not convert it.`;
+    context.problems.push({ filePath, location: 'file', message });
+    return undefined;
+  }
+
+  // The app offers an update only when the URL changes, so the name includes a content hash.
+  const hash = createHash('sha256').update(bytes).digest('hex').slice(0, HASH_LENGTH);
+  return { sourcePath, outputPath: `${PDF_DIRECTORY}/${id}-${hash}.pdf`, sizeBytes: bytes.length };
+}
+
+/** The app groups by the category's text, so a second spelling would split a group. */
+function checkCategories(context: CompileContext, items: readonly ResourceItem[]): void {
+  for (const { filePath, category } of items) {
+    const firstItem = items.find(
+      (item) => item.category.en === category.en || item.category.fr === category.fr,
+    );
+    if (!firstItem) continue;
+    const { en, fr } = firstItem.category;
+    if (en === category.en && fr === category.fr) continue;
+    const message = `${firstItem.filePath} names this category "${en}" and "${fr}". Use the same two names.`;
+    context.problems.push({ filePath, location: 'category', message });
+  }
+}

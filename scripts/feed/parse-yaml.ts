@@ -1,0 +1,82 @@
+import { type Document, type ErrorCode, isPair, parseDocument, visit } from 'yaml';
+
+export type YamlProblem = { lineNumber: number; message: string };
+
+export type YamlResult =
+  | { status: 'success'; value: unknown }
+  | { status: 'invalid'; problems: YamlProblem[] };
+
+const QUOTE_FIX = 'Put the whole text in double quotes.';
+const INDENT_FIX = 'Check the quotes and the indentation of this line and the line before it.';
+
+const SYNTAX_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  BLOCK_AS_IMPLICIT_KEY:
+    'Unquoted ": " inside a value. Put the whole text in double quotes, or, if it has no colon, correct the indentation of the next line.',
+  BLOCK_IN_FLOW: `Unquoted ": " inside a value. ${QUOTE_FIX}`,
+  BAD_SCALAR_START: `The text starts with a reserved character. ${QUOTE_FIX}`,
+  DUPLICATE_KEY: 'The field is repeated. Keep only one.',
+  TAB_AS_INDENT: 'The line is indented with a tab. Indent with spaces.',
+  MULTIPLE_DOCS: '"---" starts a second item. Put each item in its own file.',
+};
+
+// A "#" after the value of one of these fields can only be a comment.
+const NON_TEXT_FIELDS = new Set([
+  'order',
+  'publishedAt',
+  'date',
+  'targetRole',
+  'latitude',
+  'longitude',
+  'isLocationApproximate',
+]);
+
+/** Reads each scalar as a string or `null`, so that quoting a date or a number changes nothing. */
+export function parseYaml(text: string): YamlResult {
+  const document = parseDocument(text, {
+    schema: 'failsafe',
+    customTags: ['null'],
+    prettyErrors: false,
+  });
+
+  // Errors after the first are usually its consequences.
+  const [error] = document.errors;
+  if (error) {
+    const message = SYNTAX_MESSAGES[error.code] ?? `Invalid YAML: ${error.message}. ${INDENT_FIX}`;
+    const lineNumber = getLineNumber(text, error.pos[0]);
+    return { status: 'invalid', problems: [{ lineNumber, message }] };
+  }
+
+  const problems = findTruncatedText(document, text);
+  if (problems.length > 0) return { status: 'invalid', problems };
+  return { status: 'success', value: document.toJS() };
+}
+
+/** Finds unquoted text that YAML reads in part as a comment, an anchor, an alias or a tag. */
+function findTruncatedText(document: Document, text: string): YamlProblem[] {
+  const problems: YamlProblem[] = [];
+
+  function addProblem(offset: number, cause: string): void {
+    problems.push({ lineNumber: getLineNumber(text, offset), message: `${cause} ${QUOTE_FIX}` });
+  }
+
+  visit(document, {
+    Alias(_key, node) {
+      addProblem(node.range?.[0] ?? 0, 'The text starts with "*".');
+    },
+    Scalar(_key, node, ancestors) {
+      const [startOffset, endOffset] = node.range ?? [0, 0];
+      const parent = ancestors.at(-1);
+      const isText = !(isPair(parent) && NON_TEXT_FIELDS.has(String(parent.key)));
+      if (node.anchor || node.tag) {
+        addProblem(startOffset, 'The text starts with "&" or "!".');
+      } else if (isText && node.type === 'PLAIN' && /^[ \t]*#/.test(text.slice(endOffset))) {
+        addProblem(endOffset, `Unquoted " #" ends the text after "${node.source}".`);
+      }
+    },
+  });
+  return problems;
+}
+
+function getLineNumber(text: string, offset: number): number {
+  return text.slice(0, offset).split('\n').length;
+}
