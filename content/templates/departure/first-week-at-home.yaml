@@ -16,4 +16,4 @@ items:
   - en: Mail a first letter
     fr: Poster une première lettre
   - en: Set up a weekly visit or call with a friend
-    fr: Fixer une visite ou un appel amical chaque semaine
+    fr: Prévoir une visite ou un appel entre amis chaque semaine

@@ -11,7 +11,7 @@ items:
   - en: Update the Family Care Plan
     fr: Mettre à jour le plan de garde familiale
   - en: Update emergency contact and next-of-kin forms
-    fr: Revoir les contacts d’urgence et le plus proche parent
+    fr: Mettre à jour les fiches d’urgence et de plus proche parent
   - en: Put bills on automatic payment
     fr: Programmer le paiement des factures
   - en: Save the unit’s contact for families

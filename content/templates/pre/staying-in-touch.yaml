@@ -15,4 +15,4 @@ items:
   - en: Choose who will update relatives
     fr: Choisir qui tiendra la parenté au courant
   - en: Tell relatives what to keep off social media
-    fr: Dire à la parenté quoi taire sur les réseaux sociaux
+    fr: Expliquer à la parenté ce qu’il ne faut pas publier

@@ -17,7 +17,7 @@ body:
     - Give relatives a loose idea of the timing, in private, so that you have fewer questions to answer next time.
     - Look at what was due to end on the old date, such as child care, pet care or time off work.
 
-    When you have a new window, set the return date in Porchlight to its last day. Then plan something you enjoy for the day that would have been homecoming.
+    When you have a new window, set the return date in this app to its last day. Then plan something you enjoy for the day that would have been homecoming.
   fr: |
     Une date de retour, ça bouge, et parfois plus d’une fois. Un vol est déplacé, la relève tarde, une tâche se prolonge. Une seule semaine de plus peut peser lourd quand on avait dosé son énergie pour tenir jusqu’à un jour précis. Même un retour devancé peut déstabiliser.
 
@@ -28,4 +28,4 @@ body:
     - Donnez à la parenté une idée approximative, en privé. Vous aurez moins de questions au prochain changement.
     - Vérifiez ce qui devait prendre fin à l’ancienne date : garde des enfants, pension des animaux, congé.
 
-    Dès que vous connaissez la nouvelle période, inscrivez-en le dernier jour comme date de retour dans Porchlight. Prévoyez ensuite une activité agréable pour la journée où devaient avoir lieu les retrouvailles.
+    Dès que vous connaissez la nouvelle période, inscrivez-en le dernier jour comme date de retour dans l’application. Prévoyez ensuite une activité agréable pour la journée où devaient avoir lieu les retrouvailles.

@@ -35,6 +35,6 @@ body:
 
     Une entente qui revient chaque semaine, c’est encore mieux : vous ne demandez qu’une fois. Et vous avez le droit d’accepter de l’aide pour une chose que vous auriez pu faire vous-même.
 
-    Vous venez d’arriver dans la région et ne connaissez personne? Dites-le tel quel à votre CRFM. Si la plupart de vos journées vous semblent trop lourdes, la Ligne d’information pour les familles offre un soutien confidentiel en tout temps, au 1-800-866-4546.
+    Vous venez d’arriver dans la région et ne connaissez personne? Dites-le tel quel à votre centre de ressources pour les familles des militaires (CRFM). Si la plupart de vos journées vous semblent trop lourdes, la Ligne d’information pour les familles offre un soutien confidentiel en tout temps, au 1-800-866-4546.
 
     Notez trois tâches dont vous vous passeriez volontiers, puis confiez-en une, par texto, à quelqu’un qui vous a offert son aide.

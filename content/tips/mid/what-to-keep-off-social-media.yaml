@@ -2,10 +2,10 @@ order: 5
 publishedAt: 2027-01-10
 title:
   en: What to keep off social media
-  fr: Quoi taire sur les réseaux sociaux
+  fr: Prudence sur les réseaux sociaux
 summary:
   en: Dates, places and countdowns.
-  fr: Les dates, les lieux et les décomptes.
+  fr: Ni dates, ni lieux, ni décomptes.
 body:
   en: |
     One post rarely gives much away. Several posts from several families can show where a unit is and when it will move. They also tell strangers who is alone at home.
