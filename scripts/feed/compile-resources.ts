@@ -22,6 +22,7 @@ export function compileResources(context: CompileContext): {
   resources: object[];
   files: FeedFile[];
 } {
+  const initialProblemCount = context.problems.length;
   const items = sortByOrder(readCollection(context, 'resources', resourceSourceSchema));
   checkCategories(context, items);
 
@@ -47,6 +48,9 @@ export function compileResources(context: CompileContext): {
       sizeBytes: { en: englishPdf.sizeBytes, fr: frenchPdf.sizeBytes },
     });
   }
+
+  // The PDF of an invalid resource would be reported as unused.
+  if (context.problems.length === initialProblemCount) checkUnusedFiles(context, items);
   return { resources, files: [...filesByOutputPath.values()] };
 }
 
@@ -57,7 +61,7 @@ function readPdfFile(
 ): PdfFile | undefined {
   // A lookup in the listing is case-sensitive on every platform and cannot leave the directory.
   const entry = listEntries(context, PDF_DIRECTORY).find(
-    (candidate) => candidate.isFile() && candidate.name.normalize() === fileName.normalize(),
+    (candidate) => candidate.isFile() && candidate.name.normalize() === fileName,
   );
   if (!entry) {
     const message = `"${fileName}" is not in ${PDF_DIRECTORY}/. Copy the PDF there, or correct the name, including its case.`;
@@ -89,5 +93,14 @@ function checkCategories(context: CompileContext, items: readonly ResourceItem[]
     if (en === category.en && fr === category.fr) continue;
     const message = `${firstItem.filePath} names this category "${en}" and "${fr}". Use the same two names.`;
     context.problems.push({ filePath, location: 'category', message });
+  }
+}
+
+function checkUnusedFiles(context: CompileContext, items: readonly ResourceItem[]): void {
+  const usedNames = items.flatMap(({ file }) => (file ? [file.en, file.fr] : []));
+  for (const { name } of listEntries(context, PDF_DIRECTORY)) {
+    if (usedNames.includes(name.normalize())) continue;
+    const message = `No resource refers to this file. Add one with "file: ${name}" to resources/, or delete the file.`;
+    context.problems.push({ filePath: `${PDF_DIRECTORY}/${name}`, message });
   }
 }

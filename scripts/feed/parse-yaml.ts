@@ -7,6 +7,7 @@ export type YamlResult =
   | { status: 'invalid'; problems: YamlProblem[] };
 
 const QUOTE_FIX = 'Put the whole text in double quotes.';
+const COMMENT_FIX = 'Put the whole text in double quotes, or move the comment to its own line.';
 const INDENT_FIX = 'Check the quotes and the indentation of this line and the line before it.';
 
 const SYNTAX_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -30,8 +31,17 @@ const NON_TEXT_FIELDS = new Set([
   'isLocationApproximate',
 ]);
 
+// The indentation, list marker and key of a line.
+const LINE_PREFIX_PATTERN = /^[ \u00A0-]*(?:\w+:\u00A0)?/gm;
+
 /** Reads each scalar as a string or `null`, so that quoting a date or a number changes nothing. */
-export function parseYaml(text: string): YamlResult {
+export function parseYaml(sourceText: string): YamlResult {
+  const text = normalizeText(sourceText);
+  if (text.startsWith('```')) {
+    const message = 'A Markdown code fence was copied with the example. Delete the "```" lines.';
+    return { status: 'invalid', problems: [{ lineNumber: 1, message }] };
+  }
+
   const document = parseDocument(text, {
     schema: 'failsafe',
     customTags: ['null'],
@@ -51,12 +61,20 @@ export function parseYaml(text: string): YamlResult {
   return { status: 'success', value: document.toJS() };
 }
 
+// Text pasted from a web page can have no-break spaces in its indentation or after a key.
+function normalizeText(text: string): string {
+  return text
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(LINE_PREFIX_PATTERN, (prefix) => prefix.replaceAll('\u00A0', ' '));
+}
+
 /** Finds unquoted text that YAML reads in part as a comment, an anchor, an alias or a tag. */
 function findTruncatedText(document: Document, text: string): YamlProblem[] {
   const problems: YamlProblem[] = [];
 
-  function addProblem(offset: number, cause: string): void {
-    problems.push({ lineNumber: getLineNumber(text, offset), message: `${cause} ${QUOTE_FIX}` });
+  function addProblem(offset: number, cause: string, fix = QUOTE_FIX): void {
+    problems.push({ lineNumber: getLineNumber(text, offset), message: `${cause} ${fix}` });
   }
 
   visit(document, {
@@ -70,7 +88,7 @@ function findTruncatedText(document: Document, text: string): YamlProblem[] {
       if (node.anchor || node.tag) {
         addProblem(startOffset, 'The text starts with "&" or "!".');
       } else if (isText && node.type === 'PLAIN' && /^[ \t]*#/.test(text.slice(endOffset))) {
-        addProblem(endOffset, `Unquoted " #" ends the text after "${node.source}".`);
+        addProblem(endOffset, `Unquoted " #" ends the text after "${node.source}".`, COMMENT_FIX);
       }
     },
   });

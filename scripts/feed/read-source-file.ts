@@ -20,7 +20,7 @@ export function readSourceFile<Source>(
     return undefined;
   }
 
-  const yamlResult = parseYaml(new TextDecoder().decode(bytes));
+  const yamlResult = parseYaml(new TextDecoder().decode(bytes).normalize());
   if (yamlResult.status === 'invalid') {
     for (const { lineNumber, message } of yamlResult.problems) {
       problems.push({ filePath, location: `line ${lineNumber}`, message });

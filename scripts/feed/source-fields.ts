@@ -64,7 +64,9 @@ export const dateField = makeCheckedText(
 
 export const booleanField = z.stringbool('Expected true or false.');
 
-export const roleField = z.enum(ROLES, `Unknown role. Use one of: ${ROLES.join(', ')}.`);
+export const roleField = textField
+  .toLowerCase()
+  .pipe(z.enum(ROLES, `Unknown role. Use one of: ${ROLES.join(', ')}.`));
 
 export const webUrlField = makeCheckedText(
   (text) => webUrlSchema.safeParse(text).success && !/\s/.test(text),

@@ -1,4 +1,4 @@
-import { type Dirent, existsSync, readdirSync } from 'node:fs';
+import { type Dirent, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Stage, STAGES } from '@/domain/deployment-stage';
@@ -29,16 +29,13 @@ const IGNORED_NAME_PATTERN = /^\.|^~\$|~$|^thumbs\.db$|^desktop\.ini$/i;
 
 /** Reports entries that no collection reads, such as a misspelled directory. */
 export function checkRootEntries(context: CompileContext): void {
-  const knownNames = [
-    CENTRE_FILE_NAME,
-    CALENDAR_FILE_NAME,
-    PDF_DIRECTORY,
-    ...Object.values(COLLECTION_DIRECTORIES),
-  ];
-  for (const { name } of listEntries(context, '.')) {
-    if (knownNames.includes(name)) continue;
+  const fileNames = [CENTRE_FILE_NAME, CALENDAR_FILE_NAME];
+  const directoryNames = [PDF_DIRECTORY, ...Object.values(COLLECTION_DIRECTORIES)];
+  for (const entry of listEntries(context, '.')) {
+    const knownNames = entry.isDirectory() ? directoryNames : fileNames;
+    if (knownNames.includes(entry.name)) continue;
     const message = `Unknown file or directory. Move it, or rename it to one of: ${knownNames.join(', ')}.`;
-    context.problems.push({ filePath: name, message });
+    context.problems.push({ filePath: entry.name, message });
   }
 }
 
@@ -67,7 +64,7 @@ export function listSourceFiles(context: CompileContext, collection: Collection)
 /** Sorts by code unit, so that the order is the same on every platform and in every locale. */
 export function listEntries({ contentDirectory }: CompileContext, directory: string): Dirent[] {
   const directoryPath = path.join(contentDirectory, directory);
-  if (!existsSync(directoryPath)) return [];
+  if (!statSync(directoryPath, { throwIfNoEntry: false })?.isDirectory()) return [];
   return readdirSync(directoryPath, { withFileTypes: true })
     .filter((entry) => !IGNORED_NAME_PATTERN.test(entry.name))
     .sort((first, second) => (first.name < second.name ? -1 : 1));
