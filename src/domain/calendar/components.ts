@@ -9,7 +9,7 @@ export interface CalendarComponent {
 
 const BOUNDARY_PATTERN = /^(BEGIN|END):(VCALENDAR|VEVENT|VTIMEZONE)\b/gim;
 const HTML_PAGE_PATTERN = /^<(!doctype|html)/i;
-const FOLD_PATTERN = /\r\n[ \t]|[\r\n][ \t]/g;
+const FOLD_PATTERN = /(?:\r{0,2}\n|\r)[ \t]/g;
 const ALARM_PATTERN = /BEGIN:VALARM[^]*?END:VALARM/gi;
 
 /**

@@ -33,13 +33,14 @@ export interface EventDefinition {
 /** Parses the `text` of a VEVENT, and throws when it is malformed. */
 export function parseEventDefinition(text: string, resolveZone: ResolveTimeZone): EventDefinition {
   const { getAll, getValue } = indexProperties(text);
-  const [startProperty] = getAll('DTSTART');
+  const [recurrenceId] = getAll('RECURRENCE-ID');
+  // The cancellation of one occurrence can omit DTSTART.
+  const startProperty = getAll('DTSTART')[0] ?? recurrenceId;
   if (!startProperty) throw new Error('VEVENT has no DTSTART');
 
   const { wallMs, isDate, zone } = readDateTime(startProperty, resolveZone);
   const start = { wallMs, isDate, zone: isDate ? DEVICE_ZONE : (zone ?? resolveZone()) };
   const duration = readDuration(start, getAll('DTEND')[0] ?? getAll('DURATION')[0], resolveZone);
-  const [recurrenceId] = getAll('RECURRENCE-ID');
 
   function readAddedDate(property: Property): EventDefinition['addedDates'][number] {
     const [startText = '', endText] = property.value.split('/');

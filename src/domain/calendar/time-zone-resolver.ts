@@ -1,7 +1,7 @@
 import { tzlib_get_ical_block, tzlib_get_timezones } from 'timezones-ical-library';
 import { findIana } from 'windows-iana';
 
-import { DEVICE_ZONE } from './date-time';
+import { DEVICE_ZONE, UTC_ZONE } from './date-time';
 import type { TimeZone } from './date-time';
 import { indexProperties } from './properties';
 import { parseTimeZone } from './time-zone-definition';
@@ -24,7 +24,10 @@ export function createTimeZoneResolver(
       .flatMap(splitDefinitions)
       .map((text) => [indexProperties(text).getValue('TZID'), text]),
   );
-  const zonesByTzid = new Map([['', DEVICE_ZONE]]);
+  const zonesByTzid = new Map([
+    ['', DEVICE_ZONE],
+    ['tzone://Microsoft/Utc', UTC_ZONE],
+  ]);
 
   function loadTimeZone(tzid: string): TimeZone {
     const definition = definitionsByTzid.get(tzid);
