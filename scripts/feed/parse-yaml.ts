@@ -1,4 +1,4 @@
-import { type Document, type ErrorCode, isPair, parseDocument, visit } from 'yaml';
+import { type Document, type ErrorCode, isPair, parseDocument, visit, type YAMLError } from 'yaml';
 
 export type YamlProblem = { lineNumber: number; message: string };
 
@@ -8,6 +8,7 @@ export type YamlResult =
 
 const QUOTE_FIX = 'Put the whole text in double quotes.';
 const COMMENT_FIX = 'Put the whole text in double quotes, or move the comment to its own line.';
+const LITERAL_FIX = 'Put "|" after the field name, as in "en: |", and the text below it.';
 const INDENT_FIX = 'Check the quotes and the indentation of this line and the line before it.';
 
 const SYNTAX_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -52,11 +53,11 @@ export function parseYaml(sourceText: string): YamlResult {
   const [error] = document.errors;
   if (error) {
     const message = SYNTAX_MESSAGES[error.code] ?? `Invalid YAML: ${error.message}. ${INDENT_FIX}`;
-    const lineNumber = getLineNumber(text, error.pos[0]);
+    const lineNumber = getLineNumber(text, findErrorOffset(document, error));
     return { status: 'invalid', problems: [{ lineNumber, message }] };
   }
 
-  const problems = findTruncatedText(document, text);
+  const problems = findMisreadText(document, text);
   if (problems.length > 0) return { status: 'invalid', problems };
   return { status: 'success', value: document.toJS() };
 }
@@ -69,8 +70,20 @@ function normalizeText(text: string): string {
     .replace(LINE_PREFIX_PATTERN, (prefix) => prefix.replaceAll('\u00A0', ' '));
 }
 
-/** Finds unquoted text that YAML reads in part as a comment, an anchor, an alias or a tag. */
-function findTruncatedText(document: Document, text: string): YamlProblem[] {
+// The parser reports an unclosed quote where it stops reading, often at the end of the file.
+function findErrorOffset(document: Document, { code, pos: [errorOffset] }: YAMLError): number {
+  if (code !== 'MISSING_CHAR') return errorOffset;
+  let offset = errorOffset;
+  visit(document, {
+    Scalar(_key, { range, type }) {
+      if (type?.startsWith('QUOTE') && range?.[1] === errorOffset) offset = range[0];
+    },
+  });
+  return offset;
+}
+
+/** Finds unquoted text that YAML folds, or reads in part as a comment, anchor, alias or tag. */
+function findMisreadText(document: Document, text: string): YamlProblem[] {
   const problems: YamlProblem[] = [];
 
   function addProblem(offset: number, cause: string, fix = QUOTE_FIX): void {
@@ -85,10 +98,13 @@ function findTruncatedText(document: Document, text: string): YamlProblem[] {
       const [startOffset, endOffset] = node.range ?? [0, 0];
       const parent = ancestors.at(-1);
       const isText = !(isPair(parent) && NON_TEXT_FIELDS.has(String(parent.key)));
+      const isFolded = node.type === 'PLAIN' || node.type === 'BLOCK_FOLDED';
       if (node.anchor || node.tag) {
         addProblem(startOffset, 'The text starts with "&" or "!".');
       } else if (isText && node.type === 'PLAIN' && /^[ \t]*#/.test(text.slice(endOffset))) {
         addProblem(endOffset, `Unquoted " #" ends the text after "${node.source}".`, COMMENT_FIX);
+      } else if (isFolded && /\n\s*(?:\n|- )/.test(text.slice(startOffset, endOffset).trim())) {
+        addProblem(startOffset, 'The paragraphs or bullets would be joined.', LITERAL_FIX);
       }
     },
   });

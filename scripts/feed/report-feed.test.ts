@@ -1,0 +1,59 @@
+import { MAX_FEED_BYTES } from '@/constants/limits';
+
+import { reportFeed } from './report-feed';
+
+const TIP = {
+  id: 'plan',
+  stage: 'pre',
+  title: 'Plan',
+  summary: 'Start early.',
+  body: 'Make a list.',
+  order: 1,
+  publishedAt: '2027-01-10',
+};
+const OFFICE = { id: 'kingston', name: 'Kingston', latitude: 44.2, longitude: -76.5 };
+const FTP_LINKS = [{ label: 'Guide', url: 'ftp://example.org' }];
+
+function encodeFeed(fields) {
+  const feed = { version: 1, contactAddress: 'centre@example.org', tips: [TIP], ...fields };
+  return Buffer.from(JSON.stringify(feed));
+}
+
+test('counts the items of a valid feed', () => {
+  expect(reportFeed(encodeFeed({}))).toEqual({
+    isValid: true,
+    lines: expect.arrayContaining(['  tips: 1', '  offices: 0']),
+  });
+});
+
+test('accepts null for an optional URL', () => {
+  const bytes = encodeFeed({ calendarFeedUrl: null, offices: [{ ...OFFICE, website: null }] });
+
+  expect(reportFeed(bytes).isValid).toBe(true);
+});
+
+test.each([
+  ['an invalid item', encodeFeed({ tips: [{ ...TIP, stage: 'x' }] }), 'tips[0] (plan): stage:'],
+  ['a null item', encodeFeed({ tips: [null] }), 'tips[0]:'],
+  ['a repeated id', encodeFeed({ tips: [TIP, TIP] }), 'tips[1] (plan): id:'],
+  ['a dropped link', encodeFeed({ tips: [{ ...TIP, links: FTP_LINKS }] }), 'tips[0].links[0].url'],
+  [
+    'a dropped French link',
+    encodeFeed({ tips: [{ ...TIP, translations: { fr: { links: FTP_LINKS } } }] }),
+    'tips[0].translations.fr.links[0].url',
+  ],
+  [
+    'a dropped website',
+    encodeFeed({ offices: [{ ...OFFICE, website: 'a.ca' }] }),
+    'offices[0].website',
+  ],
+  ['a dropped calendar URL', encodeFeed({ calendarFeedUrl: 'a.ics' }), 'unsupported URL "a.ics"'],
+  ['a version that is not a number', encodeFeed({ version: '2' }), 'at version'],
+  ['an HTML page', Buffer.from('<html>'), 'Invalid JSON'],
+  ['a file above MAX_FEED_BYTES', Buffer.alloc(MAX_FEED_BYTES + 1), 'exceeds the limit'],
+])('reports %s', (_name, bytes, expectedText) => {
+  expect(reportFeed(bytes)).toEqual({
+    isValid: false,
+    lines: expect.arrayContaining([expect.stringContaining(expectedText)]),
+  });
+});
