@@ -1,5 +1,3 @@
-import type { Role } from './deployment';
-
 export type Language = 'en' | 'fr';
 export type LanguagePreference = 'system' | Language;
 export type AppearancePreference = 'system' | 'light' | 'dark';
@@ -8,7 +6,6 @@ export type AppearancePreference = 'system' | 'light' | 'dark';
 export type DeviceProfile = {
   installId: string;
   isOnboarded: boolean;
-  role: Role;
   language: LanguagePreference;
   appearance: AppearancePreference;
   pushEnabled: boolean;
@@ -20,7 +17,6 @@ export type Preferences = Omit<DeviceProfile, 'installId'>;
 
 export const DEFAULT_PREFERENCES: Preferences = {
   isOnboarded: false,
-  role: 'family',
   language: 'system',
   appearance: 'system',
   pushEnabled: false,

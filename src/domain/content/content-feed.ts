@@ -55,6 +55,18 @@ type FeedCollections = {
 
 export type ContentFeed = z.infer<typeof feedHeaderSchema> & FeedCollections;
 
+export const EMPTY_FEED: ContentFeed = {
+  version: 0,
+  contactAddress: '',
+  tips: [],
+  templates: [],
+  resources: [],
+  offices: [],
+  parcelSections: [],
+  helpLines: [],
+  mailingDeadlines: [],
+};
+
 export type SkippedItem = { collection: keyof FeedCollections; index: number; reason: string };
 
 export type ParsedContentFeed = { feed: ContentFeed; skippedItems: SkippedItem[] };

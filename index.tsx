@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { createDeviceAdapters } from '@/adapters/create-device-adapters';
+import { ApplicationRoot } from '@/bootstrap/application-root';
+
+const adapters = createDeviceAdapters();
+
+registerRootComponent(() => <ApplicationRoot adapters={adapters} />);

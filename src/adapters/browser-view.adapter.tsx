@@ -1,0 +1,3 @@
+export function BrowserView(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createLocationAdapter(): object {
+  return {};
+}

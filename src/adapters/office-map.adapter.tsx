@@ -1,0 +1,3 @@
+export function createOfficeMapAdapter(_mapboxToken: string | undefined): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function PdfView(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+export const MAX_FEED_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_CALENDAR_BYTES = 25 * BYTES_PER_MEGABYTE;
+
+export const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,0 +1,55 @@
+import type { Language } from '@/domain/preferences';
+
+const DATE_STYLES = {
+  /** October 8, 2026 */
+  fullDate: { year: 'numeric', month: 'long', day: 'numeric' },
+  /** Wednesday, April 7 */
+  weekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Wednesday, April 7, 2027 */
+  weekdayFullDate: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  /** April 7 */
+  monthDay: { month: 'long', day: 'numeric' },
+  /** Apr 7 */
+  shortMonthDay: { month: 'short', day: 'numeric' },
+  month: { month: 'long' },
+  monthYear: { year: 'numeric', month: 'long' },
+  shortWeekday: { weekday: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const NUMBER_STYLES = {
+  integer: { maximumFractionDigits: 0 },
+  oneDecimal: { minimumFractionDigits: 1, maximumFractionDigits: 1 },
+  decimal: { maximumFractionDigits: 3 },
+} satisfies Record<string, Intl.NumberFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+type NumberStyle = keyof typeof NUMBER_STYLES;
+
+export type Formatters = {
+  locale: string;
+  formatDate: (date: Date, style: DateStyle) => string;
+  formatNumber: (value: number, style: NumberStyle) => string;
+};
+
+// Constructing an Intl formatter takes milliseconds on Hermes, so each is created once, on first use.
+function createFormatters(locale: string): Formatters {
+  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const numberFormats: Partial<Record<NumberStyle, Intl.NumberFormat>> = {};
+  return {
+    locale,
+    formatDate(date, style) {
+      dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
+      return dateFormats[style].format(date);
+    },
+    formatNumber(value, style) {
+      numberFormats[style] ??= new Intl.NumberFormat(locale, NUMBER_STYLES[style]);
+      return numberFormats[style].format(value);
+    },
+  };
+}
+
+export const FORMATTERS: Record<Language, Formatters> = {
+  en: createFormatters('en-CA'),
+  fr: createFormatters('fr-CA'),
+};

@@ -1,0 +1,1 @@
+export const CREATE_PARCEL_TABLE = 'SELECT 1';

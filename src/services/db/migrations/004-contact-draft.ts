@@ -1,0 +1,1 @@
+export const CREATE_CONTACT_DRAFT_TABLE = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const CREATE_DOWNLOAD_TABLE = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const CREATE_CALENDAR_TABLE = 'SELECT 1';

@@ -1,0 +1,31 @@
+import { type ContentFeed, parseContentFeed } from '@/domain/content/content-feed';
+
+import type { Database } from '../database';
+
+export type StoredFeed = { feed: ContentFeed; fetchedAt: Date };
+
+export type ContentRepository = {
+  getStoredFeed: () => Promise<StoredFeed | null>;
+  saveFeed: (storedFeed: StoredFeed) => Promise<void>;
+  setFetchedAt: (fetchedAt: Date) => Promise<void>;
+};
+
+export function createContentRepository(database: Database): ContentRepository {
+  return {
+    async getStoredFeed() {
+      const [row] = await database.getRows<{ fetched_at: string; document: string }>(
+        'SELECT * FROM content_feed',
+      );
+      if (!row) return null;
+      const { feed } = parseContentFeed(JSON.parse(row.document));
+      return { feed, fetchedAt: new Date(row.fetched_at) };
+    },
+    saveFeed: ({ feed, fetchedAt }) =>
+      database.runStatement(
+        'REPLACE INTO content_feed (singleton, fetched_at, document) VALUES (1, ?, ?)',
+        [fetchedAt.toISOString(), JSON.stringify(feed)],
+      ),
+    setFetchedAt: (fetchedAt) =>
+      database.runStatement('UPDATE content_feed SET fetched_at = ?', [fetchedAt.toISOString()]),
+  };
+}

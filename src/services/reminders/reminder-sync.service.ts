@@ -1,0 +1,3 @@
+export function startReminderSync(_application: unknown): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,17 @@
+/// <reference types="expo/types" />
+
+// Metro resolves an imported asset to its id in the asset registry.
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

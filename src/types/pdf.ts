@@ -1,0 +1,2 @@
+export type PdfFileAdapter = object;
+export type PdfViewProps = object;
