@@ -1,0 +1,1 @@
+export { ClockSettingsScreen as default } from '@/components/clock/clock-settings-screen';

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { mergeClassNames } from '@/lib/class-names';
+
+import type { ClockFigure, ReadingText } from './use-reading-text';
+
+function getDigitClassName(figures: ClockFigure[]): string {
+  if (figures.length === 3) return 'text-[48px] leading-[56px]';
+  const isShortNumber = figures.length === 1 && figures.every(({ value }) => value.length <= 3);
+  return isShortNumber ? 'text-[88px] leading-[88px]' : 'text-[60px] leading-[68px]';
+}
+
+type ClockFaceProps = ReadingText & { seconds: number | null };
+
+export function ClockFace({ figures, summary, seconds }: ClockFaceProps): ReactElement {
+  if (figures.length === 0) {
+    return (
+      <Text
+        allowFontScaling={false}
+        className="max-w-64 font-extrabold text-[44px] leading-[50px] tracking-tight text-night-foreground"
+      >
+        {summary}
+      </Text>
+    );
+  }
+
+  return (
+    <View
+      className={mergeClassNames(
+        'flex-row flex-wrap',
+        figures.length === 2 ? 'gap-x-7' : 'gap-x-3.5',
+      )}
+    >
+      {figures.map(({ value, unit }) => (
+        <View key={unit} className="shrink">
+          {/* The digits are already far larger than any system text size. */}
+          <Text
+            allowFontScaling={false}
+            className={mergeClassNames(
+              'font-extrabold tracking-tight text-night-foreground tabular-nums',
+              getDigitClassName(figures),
+            )}
+          >
+            {value}
+          </Text>
+          <Text
+            variant={figures.length === 1 ? 'title' : 'label'}
+            className="font-semibold text-night-foreground"
+          >
+            {unit}
+          </Text>
+        </View>
+      ))}
+      {seconds !== null && (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          className="-ml-2 pt-6 font-bold text-[18px] text-night-muted tabular-nums"
+        >
+          {String(seconds).padStart(2, '0')}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type { checklists as english } from '../en/checklists';
+
+export const checklists: typeof english = {};
