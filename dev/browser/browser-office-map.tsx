@@ -1,0 +1,3 @@
+export function createBrowserOfficeMap(_device: unknown): object {
+  return {};
+}

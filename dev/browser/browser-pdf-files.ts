@@ -1,0 +1,3 @@
+export function createBrowserPdfFiles(_device: unknown): object {
+  return {};
+}

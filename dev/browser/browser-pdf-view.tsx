@@ -1,0 +1,3 @@
+export function BrowserPdfView(): null {
+  return null;
+}

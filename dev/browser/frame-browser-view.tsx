@@ -1,0 +1,3 @@
+export function createFrameBrowserView(_device: unknown): () => null {
+  return () => null;
+}

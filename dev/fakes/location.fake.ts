@@ -1,0 +1,3 @@
+export function createFakeLocation(_device: unknown): object {
+  return {};
+}

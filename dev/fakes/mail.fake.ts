@@ -1,0 +1,3 @@
+export function createFakeMail(_device: unknown): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+export function createFakePushService(_device: unknown): object {
+  return {};
+}
+export type FakePushService = object;

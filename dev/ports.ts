@@ -1,0 +1,2 @@
+export const APP_PORT = 8081;
+export const FEED_PORT = 8082;

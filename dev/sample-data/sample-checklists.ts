@@ -1,0 +1,1 @@
+export async function insertSampleChecklists(_database: unknown, _now: Date): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function insertSampleParcels(_database: unknown, _now: Date): Promise<void> {}
