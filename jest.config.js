@@ -23,6 +23,7 @@ const sharedConfig = {
     '^@(assets|dev|tests)/(.*)$': '<rootDir>/$1/$2',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup-logging.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
@@ -36,7 +37,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: '<rootDir>/tests/support/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/tests/support/setup.ts'],
     transform: {
       '\\.mjs$': 'babel-jest',
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',

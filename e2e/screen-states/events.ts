@@ -1,0 +1,3 @@
+import type { ScreenState } from './screen-state';
+
+export const EVENT_STATES: ScreenState[] = [];

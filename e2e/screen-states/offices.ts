@@ -1,0 +1,3 @@
+import type { ScreenState } from './screen-state';
+
+export const OFFICE_STATES: ScreenState[] = [];

@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+
+import { APP_PORT } from './dev/ports';
+import { findChromium } from './scripts/find-chromium';
+
+const baseURL = `http://localhost:${APP_PORT}`;
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-CA',
+    timezoneId: 'America/Toronto',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'capture-screenshots.ts' },
+  ],
+  webServer: {
+    command: 'expo export --platform web --output-dir dist dev && tsx dev/serve-export.ts',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 600_000,
+  },
+});

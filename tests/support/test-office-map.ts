@@ -1,0 +1,3 @@
+export function createTestOfficeMap(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTestPdfFiles(_device) {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function TestPdfView() {
+  return null;
+}
+
+export function TestBrowserView() {
+  return null;
+}
