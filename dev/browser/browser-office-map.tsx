@@ -1,3 +1,5 @@
-export function createBrowserOfficeMap(_device: unknown): object {
-  return {};
+import type { OfficeMapAdapter } from '@/types/office-map';
+
+export function createBrowserOfficeMap(_device: unknown): OfficeMapAdapter {
+  return { clearCache: () => Promise.resolve() };
 }

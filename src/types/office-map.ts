@@ -1,1 +1,4 @@
-export type OfficeMapAdapter = object;
+export type OfficeMapAdapter = {
+  /** Deletes the cached tiles, which reveal the areas that the user has viewed. */
+  clearCache: () => Promise<void>;
+};

@@ -1,3 +1,3 @@
 export function createTestOfficeMap(_device) {
-  return {};
+  return { clearCache: () => Promise.resolve() };
 }
