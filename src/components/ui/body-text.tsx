@@ -1,14 +1,35 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { parseTextBlocks } from '@/domain/content/text-blocks';
+import { parseTextSpans, type TextSpan } from '@/domain/content/text-spans';
+import { useOpenLink } from '@/hooks/use-open-link';
+import { usePhoneActions } from '@/hooks/use-phone-actions';
 
 import { Text } from './text';
 
 type BodyTextProps = { body: string; variant?: 'reading' | 'body' };
 
-/** Selectable feed text: paragraphs and "- " bullets. */
+/** Selectable feed text: paragraphs and "- " bullets, with tappable addresses and phone numbers. */
 export function BodyText({ body, variant = 'body' }: BodyTextProps): ReactElement {
+  const openLink = useOpenLink();
+  const { callNumber, fallbackSheet } = usePhoneActions();
+
+  function renderSpan({ kind, text }: TextSpan, index: number): ReactNode {
+    if (kind === 'text') return text;
+    return (
+      <Text
+        key={index}
+        role="link"
+        variant={variant}
+        className="font-semibold text-primary underline"
+        onPress={() => (kind === 'url' ? openLink(text) : callNumber(text))}
+      >
+        {text}
+      </Text>
+    );
+  }
+
   return (
     <View className={variant === 'reading' ? 'gap-3.5' : 'gap-2'}>
       {parseTextBlocks(body).map(({ kind, text }, index) => (
@@ -19,10 +40,11 @@ export function BodyText({ body, variant = 'body' }: BodyTextProps): ReactElemen
             </Text>
           )}
           <Text selectable variant={variant} className="flex-1">
-            {text}
+            {parseTextSpans(text).map(renderSpan)}
           </Text>
         </View>
       ))}
+      {fallbackSheet}
     </View>
   );
 }

@@ -1,0 +1,97 @@
+import starterDocument from '@assets/starter-content.json';
+import { buildFeed, buildTip, FEED_URL } from '@tests/support/build-feed';
+import fc from 'fast-check';
+import { ZodError } from 'zod';
+
+import { parseContentFeed } from './content-feed';
+import { localizeFeed } from './localize-feed';
+import { resolveFeedUrls } from './resolve-feed-urls';
+
+const office = { id: 'north', name: 'North', latitude: 45, longitude: -75 };
+
+function parseFeed(overrides) {
+  return parseContentFeed(buildFeed(overrides)).feed;
+}
+
+test('ignores unknown fields', () => {
+  expect(parseFeed({ tips: [buildTip({ colour: 'red' })] }).tips).toEqual([buildTip()]);
+});
+
+test('reads null as absent', () => {
+  const nullFields = {
+    phone: null,
+    postalCode: null,
+    hours: null,
+    website: null,
+    services: null,
+    translations: null,
+  };
+
+  expect(
+    parseFeed({ calendarFeedUrl: null, offices: [{ ...office, ...nullFields }] }).offices,
+  ).toEqual([{ ...office, services: [] }]);
+});
+
+test('reports an invalid item with its position and field', () => {
+  const { skippedItems } = parseContentFeed(buildFeed({ tips: [buildTip({ stage: 'unknown' })] }));
+
+  expect(skippedItems).toEqual([
+    { collection: 'tips', index: 0, reason: expect.stringContaining('stage') },
+  ]);
+});
+
+test('keeps the first of two items with one id', () => {
+  expect(parseFeed({ tips: [buildTip(), buildTip({ title: 'Second' })] }).tips).toEqual([
+    buildTip(),
+  ]);
+});
+
+test('drops a link with an unsupported scheme and keeps its tip', () => {
+  const links = [{ label: 'Run', url: 'javascript:void(0)' }];
+
+  expect(parseFeed({ tips: [buildTip({ links })] }).tips).toEqual([buildTip()]);
+});
+
+test.each([null, [], 'text', { version: 2 }, buildFeed({ version: '2' })])(
+  'refuses %j as a feed',
+  (document) => {
+    expect(() => parseContentFeed(document)).toThrow(ZodError);
+  },
+);
+
+test('French falls back to the base text, field by field', () => {
+  const feed = parseFeed({
+    tips: [buildTip({ translations: { fr: { title: 'Premier', summary: null } } })],
+  });
+
+  expect(localizeFeed(feed, 'fr').tips[0]).toMatchObject({
+    title: 'Premier',
+    summary: 'A summary.',
+  });
+});
+
+test('a relative address resolves against the feed', () => {
+  const feed = parseFeed({ calendarFeedUrl: './calendar.ics' });
+
+  expect(resolveFeedUrls(feed, FEED_URL).calendarFeedUrl).toBe(
+    'https://centre.example/app/calendar.ics',
+  );
+});
+
+test('a stored feed reads back unchanged', () => {
+  const { feed } = parseContentFeed(starterDocument);
+
+  expect(parseContentFeed(JSON.parse(JSON.stringify(feed))).feed).toEqual(feed);
+});
+
+test('no value in one item affects another item', () => {
+  const fieldNames = [...Object.keys(buildTip()), 'translations', 'targetRole'];
+  fc.assert(
+    fc.property(fc.constantFrom(...fieldNames), fc.jsonValue(), (fieldName, value) => {
+      const tips = [buildTip(), buildTip({ id: 'other', [fieldName]: value }), value];
+
+      expect(parseFeed({ tips }).tips[0]).toEqual(buildTip());
+    }),
+    { seed: 4, numRuns: 500 },
+  );
+});
