@@ -1,0 +1,52 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import type { CalendarEvent } from '@/domain/calendar/calendar-event';
+import { getEventInterval } from '@/domain/event-schedule';
+import { capitalizeText } from '@/domain/event-time-text';
+import { parseLocalDate } from '@/domain/local-date';
+import { useEventText } from '@/hooks/use-event-text';
+import { useFormatters } from '@/hooks/use-formatters';
+
+/** The date, time and location of `event`. */
+export function EventSummary({ event }: { event: CalendarEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { formatTime } = useEventText();
+  const { start, end, firstDate, lastDate } = getEventInterval(event);
+  const isMultiDay = firstDate !== lastDate;
+
+  function renderBoundary(boundary: 'from' | 'until', date: Date): ReactElement {
+    return (
+      <ListRow
+        title={t(`events.detail.${boundary}`, { date: formatDate(date, 'weekdayFullDate') })}
+        subtitle={event.allDay ? t('events.allDay') : formatDate(date, 'time')}
+        leading={<IconTile icon={boundary === 'from' ? CalendarClock : CalendarCheck} />}
+      />
+    );
+  }
+
+  return (
+    <RowGroup>
+      {isMultiDay ? (
+        renderBoundary('from', start)
+      ) : (
+        <ListRow
+          title={capitalizeText(formatDate(start, 'weekdayFullDate'))}
+          subtitle={formatTime(event)}
+          leading={<IconTile icon={CalendarClock} />}
+        />
+      )}
+      {isMultiDay && renderBoundary('until', event.allDay ? parseLocalDate(lastDate) : end)}
+      {event.location ? (
+        <ListRow title={event.location} leading={<IconTile icon={MapPin} />} />
+      ) : null}
+    </RowGroup>
+  );
+}
