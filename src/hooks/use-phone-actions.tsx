@@ -4,43 +4,63 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Text } from '@/components/ui/text';
-import { buildTelephoneUrl } from '@/domain/phone-number';
+import { buildSmsUrl, buildTelephoneUrl } from '@/domain/phone-number';
 
 import { useAdapters } from './use-application';
 import { useCopyText } from './use-copy-text';
 
-type PhoneActions = {
+export type PhoneActions = {
   callNumber: (phoneNumber: string) => void;
-  /** Offers to copy the number when the device cannot dial. The caller renders it. */
+  /** Opens the messaging app, with `keyword` as the draft. */
+  textNumber: (phoneNumber: string, keyword?: string) => void;
+  /** Offers to copy the number when the device cannot dial or text. The caller renders it. */
   fallbackSheet: ReactElement;
 };
+
+type Fallback = { phoneNumber: string; title: string; message: string };
 
 export function usePhoneActions(): PhoneActions {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const copyText = useCopyText();
-  const [fallback, setFallback] = useState({ phoneNumber: '', isOpen: false });
+  const [fallback, setFallback] = useState<Fallback>({ phoneNumber: '', title: '', message: '' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function openNumber(url: string | null, phoneNumber: string): Promise<void> {
-    if (!url || !(await system.openUrl(url))) setFallback({ phoneNumber, isOpen: true });
+  async function openPhoneUrl(url: string | null, nextFallback: Fallback): Promise<void> {
+    if (url && (await system.openUrl(url))) return;
+    setFallback(nextFallback);
+    setIsSheetOpen(true);
   }
 
   return {
-    callNumber: (phoneNumber) => void openNumber(buildTelephoneUrl(phoneNumber), phoneNumber),
+    callNumber: (phoneNumber) =>
+      void openPhoneUrl(buildTelephoneUrl(phoneNumber), {
+        phoneNumber,
+        title: t('help.cannotDial.title'),
+        message: t('help.cannotDial.message'),
+      }),
+    textNumber: (phoneNumber, keyword) =>
+      void openPhoneUrl(buildSmsUrl(phoneNumber, keyword), {
+        phoneNumber,
+        title: t('help.cannotText.title'),
+        message: keyword
+          ? t('help.cannotText.keywordMessage', { keyword })
+          : t('help.cannotText.message'),
+      }),
     fallbackSheet: (
       <ActionSheet
-        isOpen={fallback.isOpen}
-        title={t('help.cannotDial.title')}
-        message={t('help.cannotDial.message')}
+        isOpen={isSheetOpen}
+        title={fallback.title}
+        message={fallback.message}
         actions={[
           {
-            label: t('help.cannotDial.copy'),
+            label: t('help.copyNumber'),
             icon: Copy,
             variant: 'primary',
-            onPress: () => copyText(fallback.phoneNumber, t('help.cannotDial.copied')),
+            onPress: () => copyText(fallback.phoneNumber, t('help.numberCopied')),
           },
         ]}
-        onClose={() => setFallback({ ...fallback, isOpen: false })}
+        onClose={() => setIsSheetOpen(false)}
       >
         <Text selectable variant="screenTitle" className="pb-2">
           {fallback.phoneNumber}
