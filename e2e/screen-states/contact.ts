@@ -1,3 +1,75 @@
+import { changeDevice, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
-export const CONTACT_STATES: ScreenState[] = [];
+const MESSAGE =
+  'Hello, is there child care during the reunion workshop? We have two kids, 4 and 7.';
+
+function typeMessage(page, t) {
+  return page.getByRole('textbox', { name: t('contact.fields.message') }).fill(MESSAGE);
+}
+
+async function sendMessage(page, t) {
+  await typeMessage(page, t);
+  await tapControl(page, t('contact.send'));
+}
+
+export const CONTACT_STATES: ScreenState[] = [
+  { name: 'contact-empty', url: '/contact' },
+  {
+    name: 'contact-help-topic',
+    url: '/contact',
+    async prepare(page, t) {
+      await typeMessage(page, t);
+      await tapControl(page, t('contact.topics.help'), 'radio');
+    },
+  },
+  {
+    name: 'contact-errors',
+    url: '/contact',
+    async prepare(page, t) {
+      await page.getByLabel(t('contact.fields.replyAddress')).fill('alex@');
+      await tapControl(page, t('contact.send'));
+    },
+  },
+  { name: 'contact-composer-opened', url: '/contact', prepare: sendMessage },
+  {
+    name: 'contact-no-mail-app',
+    url: '/contact',
+    device: { hasMailAccount: false },
+    prepare: sendMessage,
+  },
+  {
+    name: 'contact-write-failed',
+    url: '/contact',
+    async prepare(page, t) {
+      await changeDevice(page, { isStorageFull: true });
+      await typeMessage(page, t);
+    },
+  },
+  {
+    name: 'contact-clear-confirmation',
+    url: '/contact',
+    async prepare(page, t) {
+      await typeMessage(page, t);
+      await tapControl(page, t('contact.draft.clear'));
+    },
+  },
+  { name: 'help-lines', url: '/help', device: { connectionType: 'offline' } },
+  {
+    name: 'help-lines-end',
+    url: '/help',
+    prepare: (page) => page.getByRole('button').last().scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'help-cannot-dial',
+    url: '/help',
+    device: { canOpenUrls: false },
+    prepare: (page) => tapControl(page, /4546$/),
+  },
+  {
+    name: 'help-cannot-text',
+    url: '/help',
+    device: { canOpenUrls: false },
+    prepare: (page) => tapControl(page, /686868$/),
+  },
+];

@@ -1,0 +1,85 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { buildMailtoUrl } from '@/domain/contact-mail';
+import { useAdapters, useAppStore } from '@/hooks/use-application';
+import { useCopyText } from '@/hooks/use-copy-text';
+import type { ComposeResult } from '@/stores/contact.store';
+import type { MailMessage } from '@/types/mail';
+
+type ComposeResultSheetsProps = {
+  mail: MailMessage;
+  /** Selects the open sheet. Null and `cancelled` open none. */
+  result: ComposeResult | null;
+  onClearDraft: () => void;
+  onClose: () => void;
+};
+
+export function ComposeResultSheets({
+  mail,
+  result,
+  onClearDraft,
+  onClose,
+}: ComposeResultSheetsProps): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const copyText = useCopyText();
+
+  // Android opens a mail app that has no account too, so both sheets offer the address.
+  const copyAddressAction: SheetAction = {
+    label: t('contact.copyAddress'),
+    icon: Copy,
+    onPress: () => copyText(mail.recipient, t('contact.addressCopied')),
+  };
+
+  async function openMailtoUrl(): Promise<void> {
+    const isOpened = await system.openUrl(buildMailtoUrl(mail));
+    if (!isOpened) showToast(t('contact.unavailable.noOtherApp'));
+  }
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={result === 'unavailable'}
+        title={t('contact.unavailable.title')}
+        message={t('contact.unavailable.message', { address: mail.recipient })}
+        actions={[
+          { ...copyAddressAction, variant: 'primary' },
+          {
+            label: t('contact.unavailable.copyMessage'),
+            icon: Copy,
+            onPress: () => copyText(mail.body, t('contact.unavailable.messageCopied')),
+          },
+          {
+            label: t('contact.unavailable.tryAnotherApp'),
+            icon: ExternalLink,
+            onPress: () => void openMailtoUrl(),
+          },
+        ]}
+        cancelLabel={t('common.close')}
+        onClose={onClose}
+      />
+      <ActionSheet
+        isOpen={result === 'opened'}
+        title={t('contact.opened.title')}
+        message={t('contact.opened.message')}
+        actions={[
+          {
+            label: t('contact.opened.clearDraft'),
+            icon: Eraser,
+            variant: 'primary',
+            onPress: onClearDraft,
+          },
+          copyAddressAction,
+        ]}
+        cancelLabel={t('contact.draft.keep')}
+        onClose={onClose}
+      />
+    </>
+  );
+}
