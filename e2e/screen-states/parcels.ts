@@ -1,3 +1,53 @@
+import { changeDevice, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
-export const PARCEL_STATES: ScreenState[] = [];
+const FULL_LOG = { url: '/parcels', recordScale: 1 };
+
+function openParcelSheet(page) {
+  return tapControl(page, /^Coffee, socks and drawings/);
+}
+
+export const PARCEL_STATES: ScreenState[] = [
+  { name: 'parcels-guide', url: '/parcels' },
+  { name: 'parcels-guide-section', url: '/parcels?section=banned-items' },
+  { name: 'parcels-guide-offline', url: '/parcels', device: { connectionType: 'offline' } },
+  {
+    name: 'parcels-log-empty',
+    url: '/parcels',
+    prepare: (page, t) => tapControl(page, t('parcels.views.log'), 'radio'),
+  },
+  { name: 'parcels-log', ...FULL_LOG },
+  { name: 'parcels-sheet', ...FULL_LOG, prepare: openParcelSheet },
+  {
+    name: 'parcels-received',
+    ...FULL_LOG,
+    prepare: (page, t) => tapControl(page, new RegExp(`^${t('parcels.markReceived')}`)),
+  },
+  {
+    name: 'parcels-deleted',
+    ...FULL_LOG,
+    async prepare(page, t) {
+      await openParcelSheet(page);
+      await tapControl(page, t('common.delete'));
+    },
+  },
+  { name: 'parcels-form-new', url: '/parcels/new' },
+  {
+    name: 'parcels-form-errors',
+    url: '/parcels/new',
+    async prepare(page, t) {
+      await page.getByLabel(t('parcels.fields.weight')).fill('45');
+      await tapControl(page, t('common.save'));
+    },
+  },
+  {
+    name: 'parcels-form-write-failed',
+    ...FULL_LOG,
+    async prepare(page, t) {
+      await openParcelSheet(page);
+      await tapControl(page, t('parcels.edit'));
+      await changeDevice(page, { isStorageFull: true });
+      await tapControl(page, t('common.save'));
+    },
+  },
+];

@@ -1,9 +1,74 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import {
+  getNextPosition,
+  type Parcel,
+  type ParcelFields,
+  type ParcelStatus,
+  sortParcels,
+} from '@/domain/parcel';
+import { createParcelRepository } from '@/services/db/repositories/parcel.repository';
+
 import type { StoreDependencies } from './store-dependencies';
 
-export type ParcelsState = { loadParcels: () => Promise<void> };
+export type ParcelsState = {
+  /** The most recently sent first. */
+  parcels: readonly Parcel[];
+  loadParcels: () => Promise<void>;
+  addParcel: (fields: ParcelFields) => Promise<void>;
+  /** Replaces the entry with the id of `parcel`, or restores it after a deletion. */
+  saveParcel: (parcel: Parcel) => Promise<void>;
+  /** Resolves to the previous status, or to null when nothing changed. */
+  setParcelStatus: (parcelId: string, status: ParcelStatus) => Promise<ParcelStatus | null>;
+  /** Resolves to the deleted entry, or to null when an earlier call deleted it. */
+  deleteParcel: (parcelId: string) => Promise<Parcel | null>;
+};
 
-export function createParcelsStore(_dependencies: StoreDependencies): StoreApi<ParcelsState> {
-  return createStore<ParcelsState>()(() => ({ async loadParcels() {} }));
+export function createParcelsStore({
+  adapters: { system },
+  database,
+}: StoreDependencies): StoreApi<ParcelsState> {
+  const repository = createParcelRepository(database);
+
+  return createStore<ParcelsState>()((set, get) => {
+    function findParcel(parcelId: string): Parcel | null {
+      return get().parcels.find(({ id }) => id === parcelId) ?? null;
+    }
+
+    function listOtherParcels(parcelId: string): Parcel[] {
+      return get().parcels.filter(({ id }) => id !== parcelId);
+    }
+
+    function publishParcel(parcel: Parcel): void {
+      set({ parcels: sortParcels([parcel, ...listOtherParcels(parcel.id)]) });
+    }
+
+    return {
+      parcels: [],
+      async loadParcels() {
+        set({ parcels: sortParcels(await repository.listParcels()) });
+      },
+      addParcel(fields) {
+        const position = getNextPosition(get().parcels);
+        return get().saveParcel({ ...fields, id: system.createUuid(), position });
+      },
+      async saveParcel(parcel) {
+        await repository.saveParcel(parcel);
+        publishParcel(parcel);
+      },
+      async setParcelStatus(parcelId, status) {
+        await repository.setStatus(parcelId, status);
+        const parcel = findParcel(parcelId);
+        if (!parcel || parcel.status === status) return null;
+        publishParcel({ ...parcel, status });
+        return parcel.status;
+      },
+      async deleteParcel(parcelId) {
+        await repository.deleteParcel(parcelId);
+        const parcel = findParcel(parcelId);
+        set({ parcels: listOtherParcels(parcelId) });
+        return parcel;
+      },
+    };
+  });
 }

@@ -1,0 +1,1 @@
+export { ParcelFormScreen as default } from '@/components/parcels/parcel-form-screen';

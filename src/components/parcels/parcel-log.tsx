@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import Package from 'lucide-react-native/icons/package';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PAGE_PADDING } from '@/components/layout/scroll-body';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroupItem } from '@/components/ui/row-group';
+import { SectionHeading } from '@/components/ui/section';
+import type { Parcel } from '@/domain/parcel';
+import { buildParcelLogItems } from '@/domain/parcel-log';
+import { useAppStore } from '@/hooks/use-application';
+
+import { DeadlineCard } from './deadline-card';
+import { ParcelRow } from './parcel-row';
+import { ParcelSheet } from './parcel-sheet';
+
+export function ParcelLog({ onShowGuide }: { onShowGuide: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const parcels = useAppStore('parcels', (state) => state.parcels);
+  const items = useMemo(() => buildParcelLogItems(parcels), [parcels]);
+  // A closed sheet keeps its parcel, which it renders during the exit animation.
+  const [sheet, setSheet] = useState<{ parcel: Parcel; isOpen: boolean } | null>(null);
+  const openSheet = useCallback((parcel: Parcel) => setSheet({ parcel, isOpen: true }), []);
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.kind}
+        // A status change and an undo move rows, which the scroll position must not follow.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={PAGE_PADDING}
+        ListHeaderComponent={<DeadlineCard className="mb-3" />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Package}
+            title={t('parcels.emptyLog.title')}
+            message={t('parcels.emptyLog.message')}
+          >
+            <Button
+              label={t('parcels.emptyLog.action')}
+              variant="secondary"
+              onPress={onShowGuide}
+            />
+          </EmptyState>
+        }
+        renderItem={({ item, index }) =>
+          item.kind === 'heading' ? (
+            <View className={index > 0 ? 'pt-3' : 'pt-0'}>
+              <SectionHeading title={t(`parcels.groups.${item.id}`)} />
+            </View>
+          ) : (
+            <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+              <ParcelRow parcel={item.parcel} onSelect={openSheet} />
+            </RowGroupItem>
+          )
+        }
+      />
+      {sheet && <ParcelSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { LocalDate } from './local-date';
+
+export const PARCEL_STATUSES = ['sent', 'received', 'lost'] as const;
+export type ParcelStatus = (typeof PARCEL_STATUSES)[number];
+
+/** The fields of a parcel that the user edits. */
+export type ParcelFields = {
+  contents: string;
+  sentOn: LocalDate;
+  weightKg: number | null;
+  trackingNumber: string | null;
+  status: ParcelStatus;
+};
+
+export type Parcel = ParcelFields & {
+  id: string;
+  /** Increases with each new entry, and orders the parcels that share a `sentOn`. */
+  position: number;
+};
+
+/** Returns `parcels` with the most recently sent first. */
+export function sortParcels(parcels: readonly Parcel[]): Parcel[] {
+  return [...parcels].sort((first, second) => {
+    if (first.sentOn !== second.sentOn) return first.sentOn < second.sentOn ? 1 : -1;
+    // An entry added between a deletion and its undo can share the restored entry's position.
+    return second.position - first.position || first.id.localeCompare(second.id);
+  });
+}
+
+export function getNextPosition(parcels: readonly Parcel[]): number {
+  return parcels.reduce((nextPosition, { position }) => Math.max(nextPosition, position + 1), 0);
+}
