@@ -1,0 +1,209 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  launchApp,
+  restartApp,
+  resumeApp,
+  tapControl,
+} from '@tests/support/app-driver';
+import { buildFeed, FEED_URL } from '@tests/support/build-feed';
+import { buildResource, PDF_URL } from '@tests/support/build-resource';
+
+const SECOND_URL = 'https://centre.example/files/second.pdf';
+const guide = buildResource();
+const planner = buildResource({
+  id: 'planner',
+  title: 'Planner',
+  url: SECOND_URL,
+  sizeBytes: 300_000,
+});
+
+function launchResources(resources = [guide], device = {}) {
+  return launchApp({ url: '/resources', feed: buildFeed({ resources }), device });
+}
+
+async function saveGuide() {
+  await tapControl(/^Family guide/);
+  await tapControl('Back');
+}
+
+async function publishResources(phone, resources) {
+  phone.adapters.httpClient.setResponse(
+    FEED_URL,
+    JSON.stringify(buildFeed({ version: 2, resources })),
+  );
+  await resumeApp(phone, '2025-04-03T12:00');
+}
+
+async function completeTransfer(resumeResponse) {
+  await act(async () => resumeResponse());
+  await advanceTime(0);
+}
+
+describe('the list', () => {
+  test('shows categories, types, sizes and hosts', async () => {
+    const site = {
+      id: 'site',
+      category: 'Children',
+      title: 'Games',
+      kind: 'web',
+      url: 'https://www.site.example',
+    };
+    await launchResources([guide, planner, site]);
+
+    expect(screen.getByRole('heading', { name: 'Children' })).toBeVisible();
+    expect(screen.getByText('PDF · 1.2 MB')).toBeVisible();
+    expect(screen.getByText('PDF · 300 KB')).toBeVisible();
+    expect(screen.getByText('Web link · site.example')).toBeVisible();
+  });
+
+  test('has an empty state', async () => {
+    await launchResources([]);
+
+    expect(screen.getByText('No resources yet')).toBeVisible();
+  });
+
+  test('opens a PDF whose id contains URL syntax and emoji', async () => {
+    await launchResources([buildResource({ id: '../a%20b?c=d&e#🎈' })]);
+
+    await tapControl(/^Family guide/);
+
+    expect(screen.getByTestId('pdf-view')).toBeVisible();
+  });
+});
+
+describe('a download', () => {
+  test('shows its progress', async () => {
+    const phone = await launchResources();
+    phone.adapters.pdfFiles.pauseResponse(PDF_URL, { totalBytes: 1_200_000 });
+
+    await tapControl(/^Family guide/);
+
+    expect(screen.getByText('600 KB of 1.2 MB')).toBeVisible();
+    expect(screen.getByLabelText('Downloading Family guide')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  test('can be cancelled without a failure message', async () => {
+    const phone = await launchResources();
+    phone.adapters.pdfFiles.pauseResponse(PDF_URL);
+    await tapControl(/^Family guide/);
+
+    await tapControl('Cancel download, Family guide');
+
+    expect(screen.queryByText(/try again/)).toBeNull();
+    expect(phone.adapters.pdfFiles.files.size).toBe(0);
+  });
+
+  test('opens one viewer after a double tap', async () => {
+    const phone = await launchResources();
+    const resumeResponse = phone.adapters.pdfFiles.pauseResponse(PDF_URL);
+    await tapControl(/^Family guide/);
+    await tapControl(/^Family guide/);
+
+    await completeTransfer(resumeResponse);
+    await tapControl('Back');
+
+    expect(screen.getByText('Saved')).toBeVisible();
+  });
+
+  test('continues after the user leaves, and does not then open', async () => {
+    const phone = await launchResources();
+    const resumeResponse = phone.adapters.pdfFiles.pauseResponse(PDF_URL);
+    await tapControl(/^Family guide/);
+    await tapControl('Back');
+    await tapControl('Resources');
+
+    await completeTransfer(resumeResponse);
+
+    expect(screen.getByText('Saved')).toBeVisible();
+    expect(screen.queryByTestId('pdf-view')).toBeNull();
+  });
+
+  test('can be retried after the failure message', async () => {
+    const phone = await launchResources();
+    phone.adapters.pdfFiles.setResponse(PDF_URL, { status: 500 });
+    await tapControl(/^Family guide/);
+    expect(screen.getByText('Download failed – try again')).toBeVisible();
+    phone.adapters.pdfFiles.setResponse(PDF_URL, {});
+
+    await tapControl(/^Family guide.*Not saved/);
+
+    expect(screen.getByTestId('pdf-view')).toBeVisible();
+  });
+
+  test.each([
+    ['Not now', []],
+    ['Download now', [PDF_URL]],
+  ])('over 25 MB on cellular follows the answer "%s"', async (answer, expectedUrls) => {
+    const phone = await launchResources([buildResource({ sizeBytes: 31_000_000 })], {
+      connectionType: 'cellular',
+    });
+    await tapControl(/^Family guide/);
+    expect(screen.getByText(/^This download is 31.0 MB/)).toBeOnTheScreen();
+
+    await tapControl(answer);
+
+    expect(phone.adapters.pdfFiles.requestedUrls).toEqual(expectedUrls);
+  });
+});
+
+test('"Save all for offline" shows the total size, saves every PDF and opens none', async () => {
+  await launchResources([guide, planner]);
+
+  await tapControl('Save all for offline (1.5 MB)');
+
+  expect(screen.getAllByText('Saved')).toHaveLength(2);
+  expect(screen.getByText('Ready to go offline')).toBeVisible();
+});
+
+describe('a saved PDF', () => {
+  test('is deleted by "Remove download"', async () => {
+    const phone = await launchResources();
+    await saveGuide();
+
+    await tapControl('Remove download, Family guide');
+    await tapControl('Remove download');
+
+    expect(screen.queryByText('Saved')).toBeNull();
+    expect(phone.adapters.pdfFiles.files.size).toBe(0);
+  });
+
+  test('stays listed and opens after its resource is removed', async () => {
+    const phone = await launchResources();
+    await saveGuide();
+
+    await publishResources(phone, []);
+    expect(screen.getByText('Other saved PDFs')).toBeVisible();
+    await tapControl(/^Family guide.*Saved$/);
+
+    expect(screen.getByTestId('pdf-view')).toBeVisible();
+  });
+
+  test('opens its previous file until an update has arrived', async () => {
+    const phone = await launchResources();
+    const { pdfFiles } = phone.adapters;
+    const resumeResponse = pdfFiles.pauseResponse(SECOND_URL);
+    await saveGuide();
+    const [previousFileName] = pdfFiles.files.keys();
+    await publishResources(phone, [buildResource({ url: SECOND_URL })]);
+
+    await tapControl('Update');
+    await tapControl(/^Family guide/);
+    expect(screen.getByTestId('pdf-view').props.uri).toContain(previousFileName);
+    await completeTransfer(resumeResponse);
+
+    expect(screen.getByTestId('pdf-view').props.uri).not.toContain(previousFileName);
+  });
+
+  test('stays on its row after a language switch, which offers the other edition', async () => {
+    const translations = { fr: { title: 'Guide familial', url: SECOND_URL } };
+    const phone = await launchResources([buildResource({ translations })]);
+    await saveGuide();
+
+    phone.device.setState({ languageCodes: ['fr'] });
+    await restartApp(phone, '/resources');
+
+    expect(screen.getByRole('button', { name: /^Guide familial.*Enregistré$/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Mettre à jour' })).toBeVisible();
+  });
+});
