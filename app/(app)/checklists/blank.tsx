@@ -1,0 +1,1 @@
+export { ChecklistNameScreen as default } from '@/components/checklists/checklist-name-screen';

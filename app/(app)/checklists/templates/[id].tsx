@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TemplatePreviewScreen } from '@/components/checklists/template-preview-screen';
+import { NotFoundScreen } from '@/components/layout/not-found-screen';
+import { useAppStore } from '@/hooks/use-application';
+
+export default function TemplateRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const template = useAppStore('content', (state) =>
+    state.content.templates.find((item) => item.id === id),
+  );
+  return template ? <TemplatePreviewScreen key={id} template={template} /> : <NotFoundScreen />;
+}

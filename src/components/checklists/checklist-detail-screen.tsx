@@ -1,0 +1,96 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Screen } from '@/components/layout/screen';
+import { StackHeader } from '@/components/layout/screen-header';
+import { PAGE_PADDING } from '@/components/layout/scroll-body';
+import { EmptyState } from '@/components/ui/empty-state';
+import { findChecklist } from '@/domain/checklist';
+import { useAdapters, useAppStore } from '@/hooks/use-application';
+import { useWrite } from '@/hooks/use-write';
+
+import { AddItemBar } from './add-item-bar';
+import { ChecklistMenu } from './checklist-menu';
+import { ChecklistSummary } from './checklist-summary';
+import { ItemList } from './item-list';
+import { KeyboardSpacer } from './keyboard-spacer';
+import { useRowLimit } from './use-row-limit';
+
+// The last row can scroll clear of a toast.
+const CONTENT_STYLE = { ...PAGE_PADDING, paddingBottom: 64 };
+
+type ChecklistDetailScreenProps = { checklistId: string; name: string };
+
+/** Subscribes only to the item ids: the summary and each row read their own data. */
+export function ChecklistDetailScreen({
+  checklistId,
+  name,
+}: ChecklistDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const awaitWrite = useWrite();
+  const addItems = useAppStore('checklists', (state) => state.addItems);
+  const itemIds = useAppStore(
+    'checklists',
+    useShallow(
+      (state) => findChecklist(state.checklists, checklistId)?.items.map(({ id }) => id) ?? [],
+    ),
+  );
+  const [isInitiallyEmpty] = useState(itemIds.length === 0);
+  const rowLimit = useRowLimit(itemIds.length);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const isScrollPendingRef = useRef(false);
+
+  async function handleAdd(texts: string[]): Promise<boolean> {
+    const isSaved = await awaitWrite(addItems(checklistId, texts));
+    isScrollPendingRef.current = isSaved;
+    if (isSaved) system.announceMessage(t('checklists.item.added', { count: texts.length }));
+    return isSaved;
+  }
+
+  function scrollToAddedItems(): void {
+    if (!isScrollPendingRef.current) return;
+    scrollRef.current?.scrollToEnd();
+    isScrollPendingRef.current = rowLimit < itemIds.length;
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader>
+          <ChecklistMenu checklistId={checklistId} name={name} />
+        </StackHeader>
+      }
+      footer={<AddItemBar autoFocus={isInitiallyEmpty} onAdd={handleAdd} />}
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        testID="checklist-items"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+        onContentSizeChange={scrollToAddedItems}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+      >
+        <ChecklistSummary checklistId={checklistId} />
+        {itemIds.length > 0 ? (
+          <ItemList
+            checklistId={checklistId}
+            itemIds={itemIds.slice(0, rowLimit)}
+            scrollRef={scrollRef}
+          />
+        ) : (
+          <EmptyState
+            icon={ListPlus}
+            title={t('checklists.item.emptyTitle')}
+            message={t('checklists.item.emptyMessage')}
+          />
+        )}
+      </Animated.ScrollView>
+      <KeyboardSpacer />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { useAppStore } from '@/hooks/use-application';
+import { useWrite } from '@/hooks/use-write';
+import { navigateBack } from '@/lib/navigation';
+
+import { useUndoableDeletions } from './use-undoable-deletions';
+
+type ChecklistMenuProps = { checklistId: string; name: string };
+
+export function ChecklistMenu({ checklistId, name }: ChecklistMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const awaitWrite = useWrite();
+  const uncheckAllItems = useAppStore('checklists', (state) => state.uncheckAllItems);
+  const { deleteChecklist } = useUndoableDeletions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
+
+  function handleDelete(): void {
+    // Navigation comes first, or the route would show "not found" until the screen had closed.
+    navigateBack();
+    void awaitWrite(deleteChecklist(checklistId));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={name}
+        actions={[
+          {
+            label: t('checklists.rename'),
+            icon: Pencil,
+            onPress: () =>
+              router.navigate({ pathname: '/checklists/[id]/rename', params: { id: checklistId } }),
+          },
+          {
+            label: t('checklists.reset.action'),
+            icon: RotateCcw,
+            onPress: () => setIsResetSheetOpen(true),
+          },
+          {
+            label: t('checklists.delete'),
+            icon: Trash2,
+            variant: 'destructive',
+            onPress: handleDelete,
+          },
+        ]}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <ActionSheet
+        isOpen={isResetSheetOpen}
+        title={t('checklists.reset.title')}
+        message={t('checklists.reset.message')}
+        actions={[
+          {
+            label: t('checklists.reset.action'),
+            variant: 'destructive',
+            onPress: () => void awaitWrite(uncheckAllItems(checklistId)),
+          },
+        ]}
+        onClose={() => setIsResetSheetOpen(false)}
+      />
+    </>
+  );
+}

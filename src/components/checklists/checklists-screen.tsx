@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/layout/screen';
+import { TabHeader } from '@/components/layout/screen-header';
+import { PAGE_PADDING } from '@/components/layout/scroll-body';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { RowGroupItem } from '@/components/ui/row-group';
+import { useAppStore } from '@/hooks/use-application';
+import { useCurrentStage } from '@/hooks/use-deployment';
+
+import { ChecklistRow } from './checklist-row';
+import { TemplateSection } from './template-section';
+
+function openNewChecklistScreen(): void {
+  router.navigate('/checklists/new');
+}
+
+export function ChecklistsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const checklists = useAppStore('checklists', (state) => state.checklists);
+  const stage = useCurrentStage();
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('common.tabs.checklists')}>
+          <IconButton icon={Plus} label={t('checklists.add')} onPress={openNewChecklistScreen} />
+        </TabHeader>
+      }
+    >
+      <FlashList
+        data={checklists}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={PAGE_PADDING}
+        // Otherwise a new or restored first row is inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === checklists.length - 1}>
+            <ChecklistRow checklist={item} />
+          </RowGroupItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListChecks}
+            title={t('checklists.empty.title')}
+            message={t('checklists.empty.message')}
+          >
+            <Button label={t('checklists.newChecklist')} onPress={openNewChecklistScreen} />
+          </EmptyState>
+        }
+        ListFooterComponent={
+          <View className="pt-3">
+            <TemplateSection
+              title={t('checklists.templates.suggested')}
+              stage={stage}
+              excludedIds={checklists.flatMap(({ templateId }) => templateId ?? [])}
+            />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
