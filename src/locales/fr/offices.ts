@@ -1,3 +1,75 @@
 import type { offices as english } from '../en/offices';
 
-export const offices: typeof english = {};
+export const offices: typeof english = {
+  title: 'Centres',
+  postalCode: 'Code postal',
+  postalCodeHint: 'Un code postal ressemble à K7L 1A1',
+  clear: 'Effacer',
+  clearPostalCode: 'Effacer le code postal',
+  useLocation: 'Me localiser',
+  noMatch: 'Aucun centre ne correspond – effacez le filtre',
+  nearestToArea: 'Les plus proches du secteur {{prefix}}',
+  nearest: 'Le plus proche',
+  highlighted: '{{name}}, en surbrillance',
+  sortedByDistance: 'Les centres sont triés du plus proche au plus éloigné',
+  distance: {
+    exact: '{{kilometres}} km',
+    approximate: 'environ {{kilometres}} km',
+  },
+  location: {
+    denied: 'Localisation désactivée – entrez plutôt un code postal',
+    servicesOff:
+      'La localisation du téléphone est désactivée – activez-la ou entrez un code postal',
+    unavailable: 'Position introuvable – réessayez ou entrez un code postal',
+  },
+  map: {
+    label: 'Carte des centres',
+    labelWithSelection: 'Carte des centres, {{name}} en surbrillance',
+    mapbox: '© Mapbox',
+    openStreetMap: '© OpenStreetMap',
+    improve: 'Améliorer la carte',
+  },
+  call: 'Appeler',
+  callOffice: 'Appeler, {{name}}',
+  directions: 'Itinéraire',
+  directionsToOffice: 'Itinéraire, {{name}}',
+  noMapsApp: 'Aucune application de cartes disponible',
+  noBrowser: 'Aucun navigateur disponible',
+  familyLine: {
+    name: 'Ligne d’information pour les familles',
+    description: 'De l’aide confidentielle en tout temps, en français ou en anglais.',
+    call: 'Appeler la Ligne d’information pour les familles',
+    reason: 'Aucun numéro n’est indiqué pour ce centre.',
+  },
+  empty: {
+    title: 'Aucun centre à afficher',
+    message: 'La Ligne d’information pour les familles répond en tout temps, où que vous habitiez.',
+  },
+  detail: {
+    visit: 'Sur place',
+    contact: 'Coordonnées',
+    services: 'Services',
+    address: 'Adresse',
+    hours: 'Heures d’ouverture',
+    phone: 'Téléphone',
+    website: 'Site Web',
+    openInMaps: 'S’ouvre dans votre application de cartes',
+    searchInMaps:
+      'Aucune adresse n’est indiquée. Votre application de cartes cherchera le centre par son nom.',
+  },
+  provinces: {
+    AB: 'Alberta',
+    BC: 'Colombie-Britannique',
+    MB: 'Manitoba',
+    NB: 'Nouveau-Brunswick',
+    NL: 'Terre-Neuve-et-Labrador',
+    NS: 'Nouvelle-Écosse',
+    NT: 'Territoires du Nord-Ouest',
+    NU: 'Nunavut',
+    ON: 'Ontario',
+    PE: 'Île-du-Prince-Édouard',
+    QC: 'Québec',
+    SK: 'Saskatchewan',
+    YT: 'Yukon',
+  },
+};

@@ -1,0 +1,1 @@
+export { OfficesScreen as default } from '@/components/offices/offices-screen';
