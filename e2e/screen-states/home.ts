@@ -8,6 +8,18 @@ export const HOME_STATES: ScreenState[] = [
   { name: 'startup-failure', device: { isStorageFull: true } },
   { name: 'not-found', url: '/missing' },
   { name: 'home-days', recordScale: 1 },
+  {
+    name: 'home-up-next',
+    recordScale: 1,
+    deployment: { returnDay: 30 },
+    prepare: (page, t) =>
+      page.getByText(t('home.milestones.thirtyDaysLeft')).evaluate((row) => row.scrollIntoView()),
+  },
+  {
+    name: 'home-return-day',
+    deployment: { returnDay: 0 },
+    device: { clockOffsetMs: Date.parse('2027-04-07T12:00Z') - Date.now() },
+  },
   { name: 'home-dhm', deployment: { clockMode: 'dhm', returnDay: 187 } },
   { name: 'home-weeks', deployment: { clockMode: 'weeksDays' } },
   { name: 'home-percent', deployment: { clockMode: 'percent' } },

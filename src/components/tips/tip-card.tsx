@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Tip } from '@/domain/content/item-schemas';
 import { useAppStore } from '@/hooks/use-application';
+
+import { openTip } from './tip-navigation';
 
 export function TipCard({ tip }: { tip: Tip }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function TipCard({ tip }: { tip: Tip }): ReactElement {
           {isUnread && <View className="size-2.5 rounded-full bg-accent" />}
         </View>
       }
-      onPress={() => router.navigate({ pathname: '/tips/[id]', params: { id: tip.id } })}
+      onPress={() => openTip(tip.id)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
+import { SearchButton } from '@/components/search/search-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useCurrentStage } from '@/hooks/use-deployment';
 
@@ -23,6 +24,7 @@ export function TipsScreen(): ReactElement {
             label={t('tips.bookmarks.title')}
             onPress={() => router.navigate('/bookmarks')}
           />
+          <SearchButton />
         </TabHeader>
       }
     >

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openChecklist } from '@/components/checklists/checklist-navigation';
+import { EventLinkRow } from '@/components/events/event-link-row';
+import { useLocalityText } from '@/components/offices/use-office-text';
+import { openTip } from '@/components/tips/tip-navigation';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import type { Office, Resource } from '@/domain/content/item-schemas';
+import type { SearchEntry } from '@/domain/search/search-index';
+import { canLoadUrl } from '@/domain/url-policy';
+import { useAdapters } from '@/hooks/use-application';
+import { useOpenLink } from '@/hooks/use-open-link';
+import { navigateToPdf } from '@/lib/viewer-navigation';
+
+function ResourceResult({
+  resource: { id, title, category, kind, url },
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { feedUrl } = useAdapters();
+  const openLink = useOpenLink();
+  const isDownloadable = kind === 'pdf' && canLoadUrl(url, feedUrl);
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${t(`resources.kinds.${kind}`)} · ${category}`}
+      leading={<IconTile icon={kind === 'pdf' ? FileText : Globe} />}
+      onPress={() => (isDownloadable ? navigateToPdf(id) : openLink(url))}
+    />
+  );
+}
+
+function OfficeResult({ office }: { office: Office }): ReactElement {
+  const localityText = useLocalityText(office);
+  return (
+    <ListRow
+      title={office.name}
+      subtitle={localityText}
+      leading={<IconTile icon={MapPin} />}
+      onPress={() => router.navigate({ pathname: '/offices/[id]', params: { id: office.id } })}
+    />
+  );
+}
+
+export function SearchResultRow({
+  entry: { title, target },
+}: {
+  entry: SearchEntry;
+}): ReactElement {
+  switch (target.group) {
+    case 'checklistItems':
+      return (
+        <ListRow
+          title={title}
+          subtitle={target.checklist.name}
+          leading={<IconTile icon={ListChecks} />}
+          onPress={() => openChecklist(target.checklist.id)}
+        />
+      );
+    case 'tips':
+      return (
+        <ListRow
+          title={title}
+          subtitle={target.tip.summary}
+          leading={<IconTile icon={Lightbulb} />}
+          onPress={() => openTip(target.tip.id)}
+        />
+      );
+    case 'parcelSections':
+      return (
+        <ListRow
+          title={title}
+          leading={<IconTile icon={Package} />}
+          onPress={() =>
+            router.navigate({ pathname: '/parcels', params: { section: target.section.id } })
+          }
+        />
+      );
+    case 'resources':
+      return <ResourceResult resource={target.resource} />;
+    case 'offices':
+      return <OfficeResult office={target.office} />;
+    case 'events':
+      return <EventLinkRow event={target.event} />;
+  }
+}
