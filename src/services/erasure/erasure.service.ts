@@ -1,0 +1,33 @@
+import { loadStores } from '@/bootstrap/create-stores';
+import { createErasureRepository } from '@/services/db/repositories/erasure.repository';
+import type { Application } from '@/types/application';
+
+/**
+ * Removes everything that the user created. Every step is idempotent, and the profile goes last:
+ * after a failure or an interruption, Settings is still reachable for another attempt.
+ */
+export async function eraseUserData({ adapters, database, stores }: Application): Promise<void> {
+  const repository = createErasureRepository(database);
+
+  // A pending undo holds a deleted record and would write it back.
+  const { toasts, dismissToast } = stores.toasts.getState();
+  for (const { id } of toasts) dismissToast(id);
+
+  try {
+    // A failure outside the database must not prevent the erasure of the records.
+    const results = await Promise.allSettled([
+      stores.downloads.getState().deleteAllDownloads(),
+      adapters.photos.deletePhotos(null),
+      adapters.officeMap.clearCache(),
+      adapters.pushService.unregister(),
+    ]);
+    await repository.eraseAllExceptProfile();
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  } finally {
+    await loadStores(stores);
+  }
+
+  await repository.eraseAll();
+  await loadStores(stores);
+}
