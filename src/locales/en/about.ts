@@ -9,7 +9,7 @@ export const about = {
     services: {
       moving: {
         title: 'Moving to a new community',
-        description: 'Finding your feet, and your people, after a posting',
+        description: 'Finding your feet after a posting',
       },
       separations: {
         title: 'Separations',

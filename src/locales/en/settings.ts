@@ -3,7 +3,7 @@ export const settings = {
   reminders: {
     title: 'Reminders',
     toggle: 'Notifications',
-    description: 'For unread tips and checklist due dates',
+    description: 'Unread tips and due dates',
     time: 'Reminder time',
     privacy: 'Reminders never show your dates, names or lists.',
     denied: 'Notifications are off for Porchlight in your phone’s settings.',
@@ -34,7 +34,7 @@ export const settings = {
     title: 'Erase all your data?',
     message:
       'Your dates, photo, checklists, parcel log, bookmarks, drafts, downloads and settings will be removed from this phone. This can’t be undone.',
-    calendar: 'Anything you added to your phone’s calendar stays there.',
+    calendar: 'Events added to your calendar will stay there.',
     confirm: 'Erase everything',
     succeeded: 'Your data has been erased',
     failed: 'Couldn’t erase everything – try again',

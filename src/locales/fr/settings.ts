@@ -5,7 +5,7 @@ export const settings: typeof english = {
   reminders: {
     title: 'Rappels',
     toggle: 'Notifications',
-    description: 'Conseils non lus et échéances de vos listes',
+    description: 'Conseils non lus et échéances',
     time: 'Heure du rappel',
     privacy: 'Les rappels n’affichent jamais vos dates, vos noms ni vos listes.',
     denied: 'Les notifications de Porchlight sont désactivées dans les réglages du téléphone.',
@@ -36,7 +36,7 @@ export const settings: typeof english = {
     title: 'Effacer toutes vos données?',
     message:
       'Vos dates, photo, listes, colis, favoris, brouillons, téléchargements et réglages seront supprimés de ce téléphone. Cette action est irréversible.',
-    calendar: 'Ce que vous avez ajouté au calendrier du téléphone y restera.',
+    calendar: 'Les activités ajoutées à votre calendrier y resteront.',
     confirm: 'Tout effacer',
     succeeded: 'Vos données ont été effacées',
     failed: 'Effacement incomplet – réessayez',

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useApplication } from '@/hooks/use-application';
+import { usePendingAction } from '@/hooks/use-pending-action';
+import { logError } from '@/lib/logger';
+import { eraseUserData } from '@/services/erasure/erasure.service';
+
+export function DataSection(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const application = useApplication();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const { isPending, startAction } = usePendingAction(async () => {
+    setHasFailed(false);
+    try {
+      await eraseUserData(application);
+      // `t` is bound to the language preference that has just been erased.
+      application.stores.toasts.getState().showToast(i18n.t('settings.erase.succeeded'));
+    } catch (error) {
+      logError('Erasure failed', error);
+      setHasFailed(true);
+      application.adapters.system.announceMessage(t('settings.erase.failed'));
+    }
+  });
+
+  return (
+    <Section title={t('settings.data.title')}>
+      <RowGroup>
+        <ListRow
+          title={t('about.privacy.title')}
+          subtitle={t('settings.data.privacy')}
+          leading={<IconTile icon={ShieldCheck} />}
+          onPress={() => router.navigate('/privacy')}
+        />
+      </RowGroup>
+      {hasFailed && (
+        <Banner icon={CircleAlert} tone="destructive" message={t('settings.erase.failed')} />
+      )}
+      <Button
+        label={t('settings.erase.action')}
+        icon={Trash2}
+        variant="destructive"
+        isPending={isPending}
+        disabled={isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        title={t('settings.erase.title')}
+        message={t('settings.erase.message')}
+        actions={[
+          { label: t('settings.erase.confirm'), variant: 'destructive', onPress: startAction },
+        ]}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <View className="flex-row items-center gap-2 pb-2">
+          <Icon icon={CalendarDays} color="muted-foreground" size={18} />
+          <Text variant="secondary" className="flex-1">
+            {t('settings.erase.calendar')}
+          </Text>
+        </View>
+      </ActionSheet>
+    </Section>
+  );
+}

@@ -1,0 +1,142 @@
+import { resumeDevice } from '@dev/fakes/simulated-device';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  changeDevice,
+  launchApp,
+  pickTime,
+  restartApp,
+  resumeApp,
+  tapControl,
+} from '@tests/support/app-driver';
+import { buildFeed, FEED_URL } from '@tests/support/build-feed';
+import { listActivities, type TestPhoneOptions } from '@tests/support/test-phone';
+
+const launchSettings = (options?: TestPhoneOptions) => launchApp({ url: '/settings', ...options });
+const toggleReminders = () => tapControl(/^Notifications/, 'switch');
+
+describe('reminders', () => {
+  test('are off, without a permission prompt, until turned on', async () => {
+    const phone = await launchSettings();
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(phone.adapters.pushService.calls).not.toContain('register');
+  });
+
+  test('are scheduled at the chosen time', async () => {
+    const phone = await launchSettings();
+
+    await toggleReminders();
+    await pickTime('Reminder time', '07:30');
+
+    expect(phone.adapters.pushService.dailyReminder).toMatchObject({ time: '07:30' });
+  });
+
+  test('are cancelled when turned off', async () => {
+    const phone = await launchSettings({ preferences: { pushEnabled: true } });
+
+    await toggleReminders();
+
+    expect(phone.adapters.pushService).toMatchObject({ dailyReminder: null, datedReminders: [] });
+  });
+
+  test('register once on a double tap', async () => {
+    const phone = await launchSettings();
+    const register = jest.spyOn(phone.adapters.pushService, 'register');
+
+    await act(async () => {
+      fireEvent.press(screen.getByRole('switch'));
+      fireEvent.press(screen.getByRole('switch'));
+    });
+
+    expect(register).toHaveBeenCalledTimes(1);
+  });
+
+  test('stay off and offer the system settings when the permission is denied', async () => {
+    const phone = await launchSettings({ device: { notificationPermission: 'denied' } });
+
+    await toggleReminders();
+    await tapControl('Open settings');
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(listActivities(phone, 'openSettings')).toHaveLength(1);
+  });
+
+  test('show as off after the permission is revoked', async () => {
+    const phone = await launchSettings({ preferences: { pushEnabled: true } });
+
+    await act(async () => resumeDevice(phone.device, { notificationPermission: 'blocked' }));
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+
+  test('stop offering the system settings once the permission is granted', async () => {
+    const phone = await launchSettings({ device: { notificationPermission: 'blocked' } });
+    await toggleReminders();
+
+    await act(async () => resumeDevice(phone.device, { notificationPermission: 'granted' }));
+
+    expect(screen.queryByRole('button', { name: 'Open settings' })).toBeNull();
+  });
+});
+
+test('a language applies at once', async () => {
+  await launchSettings();
+
+  await tapControl('Français', 'radio');
+
+  expect(screen.getByText('Réglages')).toBeVisible();
+});
+
+test.each(['Français', 'Dark'])('the choice "%s" survives a restart', async (name) => {
+  const phone = await launchSettings();
+
+  await tapControl(name, 'radio');
+  await restartApp(phone, '/settings');
+
+  expect(screen.getByRole('radio', { name })).toBeChecked();
+});
+
+test.each([
+  [/^Notifications/, 'switch'],
+  ['Français', 'radio'],
+  ['Dark', 'radio'],
+])('a failed write of %s is reported and changes nothing', async (name, role) => {
+  await changeDevice(await launchSettings(), { isStorageFull: true });
+
+  await tapControl(name, role);
+
+  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByRole(role, { name })).not.toBeChecked();
+});
+
+describe('a content refresh', () => {
+  test.each([
+    ['New content added', JSON.stringify(buildFeed({ version: 2 }))],
+    ['You’re up to date', JSON.stringify(buildFeed())],
+    [/^Couldn’t reach the centre/, new Error('status 500')],
+  ])('reports "%s"', async (expectedMessage, response) => {
+    const phone = await launchSettings({ feed: buildFeed() });
+    phone.adapters.httpClient.setResponse(FEED_URL, response);
+
+    await tapControl(/^Refresh content/);
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  test('updates the time of the last check', async () => {
+    await resumeApp(await launchSettings({ feed: buildFeed() }), '2025-04-01T15:30');
+
+    await tapControl(/^Refresh content/);
+
+    expect(screen.getByText('Last checked Apr 1 at 3:30 p.m.')).toBeVisible();
+  });
+
+  test('makes no request in a build without a feed', async () => {
+    const phone = await launchSettings();
+
+    await tapControl(/^Refresh content/);
+
+    expect(phone.adapters.httpClient.requestedUrls).toEqual([]);
+  });
+});
