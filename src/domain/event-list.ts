@@ -40,9 +40,3 @@ export function buildEventList(
   }
   return items;
 }
-
-/** Returns `location` without the address that calendars append after a comma or a line break. */
-export function getVenueName(location: string): string {
-  // A French address has a comma after its civic number: "12, rue Principale".
-  return /^(\d+\w?, )?[^,\n]+/.exec(location)?.[0] ?? location;
-}

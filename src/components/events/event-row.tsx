@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { CalendarEvent } from '@/domain/calendar/calendar-event';
-import { getVenueName } from '@/domain/event-list';
+import { splitLocation } from '@/domain/event-location';
 import { buildEventPath } from '@/domain/event-urls';
 import { useIsTextLarge } from '@/hooks/use-environment';
 import { useEventText } from '@/hooks/use-event-text';
@@ -18,7 +18,7 @@ export function EventRow({ event, date }: { event: CalendarEvent; date: Date }):
   const dateTime = formatDateTime(event);
   // Large text hides the date tile.
   const time = isTextLarge ? dateTime : formatTime(event);
-  const venue = event.location && getVenueName(event.location);
+  const { venue } = splitLocation(event.location ?? '');
 
   return (
     <ListRow

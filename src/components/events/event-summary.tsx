@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import type { CalendarEvent } from '@/domain/calendar/calendar-event';
+import { splitLocation } from '@/domain/event-location';
 import { getEventInterval } from '@/domain/event-schedule';
 import { capitalizeText } from '@/domain/event-time-text';
 import { parseLocalDate } from '@/domain/local-date';
@@ -21,6 +22,7 @@ export function EventSummary({ event }: { event: CalendarEvent }): ReactElement 
   const { formatTime } = useEventText();
   const { start, end, firstDate, lastDate } = getEventInterval(event);
   const isMultiDay = firstDate !== lastDate;
+  const { venue, address } = splitLocation(event.location ?? '');
 
   function renderBoundary(boundary: 'from' | 'until', date: Date): ReactElement {
     return (
@@ -44,8 +46,8 @@ export function EventSummary({ event }: { event: CalendarEvent }): ReactElement 
         />
       )}
       {isMultiDay && renderBoundary('until', event.allDay ? parseLocalDate(lastDate) : end)}
-      {event.location ? (
-        <ListRow title={event.location} leading={<IconTile icon={MapPin} />} />
+      {venue ? (
+        <ListRow title={venue} subtitle={address} leading={<IconTile icon={MapPin} />} />
       ) : null}
     </RowGroup>
   );

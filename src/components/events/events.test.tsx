@@ -286,7 +286,7 @@ test('useUpcomingEvents does not re-render on a clock tick that ends no event', 
   });
 
   await advanceTime(120_000);
-  act(() => environment.getState().refreshEnvironment());
+  await act(async () => environment.getState().refreshEnvironment());
 
   expect(result.current).toHaveLength(1);
   expect(hookSpy).toHaveBeenCalledTimes(1);

@@ -18,7 +18,7 @@ export const events = {
   },
   failed: {
     title: 'Events couldn’t load',
-    message: 'The centre’s calendar isn’t available right now.',
+    message: 'The centre’s calendar isn’t available right now. Try again in a few minutes.',
   },
   offline: {
     title: 'You’re offline',

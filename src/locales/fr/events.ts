@@ -20,7 +20,8 @@ export const events: typeof english = {
   },
   failed: {
     title: 'Chargement impossible',
-    message: 'Le calendrier du centre n’est pas accessible pour le moment.',
+    message:
+      'Le calendrier du centre n’est pas accessible pour le moment. Réessayez dans quelques minutes.',
   },
   offline: {
     title: 'Vous êtes hors ligne',
