@@ -9,7 +9,7 @@ import { fitBounds, projectToViewport } from './map-projection';
 // These stand in for the colours of the tiles, so they are no part of the app's palette.
 const TILE_COLORS = {
   light: { water: '#cfe0e3', land: '#eeefe2', outline: '#b7c4b8', text: '#535e58' },
-  dark: { water: '#101f24', land: '#27322c', outline: '#43524a', text: '#aab5ae' },
+  dark: { water: '#0d1d24', land: '#2d3932', outline: '#55665d', text: '#aab5ae' },
 };
 const MARKER_RADIUS = 24;
 const MIN_SCALE_FOR_CITY_NAMES = 0.14;
@@ -46,7 +46,7 @@ export function OutlineMap({
 
   return (
     <div role="img" aria-label={label} className="absolute inset-0" onClick={selectNearestMarker}>
-      <svg {...size} style={{ background: colors.water }}>
+      <svg aria-hidden {...size} style={{ background: colors.water }}>
         <use
           href="/map-geography.svg#land"
           fill={colors.land}

@@ -54,7 +54,7 @@ test('after a denial, the first three characters of a postal code list that offi
 test('a permanent denial offers the system settings', async () => {
   const phone = await requestPosition('blocked');
 
-  await tapControl('Open settings');
+  await tapControl('Settings');
 
   expect(listActivities(phone, 'openSettings')).toHaveLength(1);
 });

@@ -10,8 +10,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { useExternalLinks } from './use-external-links';
 
 const LOGO_STYLE = { width: 88, height: 23 };
-// The map has a fixed height, which larger text would cover.
-const MAX_FONT_SCALE = 1.2;
 const LINKS = [
   { name: 'mapbox', url: 'https://www.mapbox.com/about/maps/' },
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
@@ -38,7 +36,8 @@ export function MapboxAttribution(): ReactElement {
           >
             <Text
               variant="caption"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              // The three links fill a 320 pt screen, and larger text would cover the markers.
+              allowFontScaling={false}
               className="bg-card/85 px-1 py-0.5 font-normal"
             >
               {t(`offices.map.${name}`)}

@@ -24,7 +24,7 @@ function PositionFailureBanner({ failure }: { failure: PositionFailure }): React
   const { system } = useAdapters();
   const isBlocked = failure === 'blocked';
   const settingsAction = {
-    label: t('common.openSettings'),
+    label: t('offices.location.openSettings'),
     onPress: () => runInBackground('openSettings', system.openSettings()),
   };
 

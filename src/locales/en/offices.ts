@@ -15,6 +15,7 @@ export const offices = {
     approximate: 'about {{kilometres}} km',
   },
   location: {
+    openSettings: 'Settings',
     denied: 'Location off – enter a postal code instead',
     servicesOff: 'Your phone’s location is off – turn it on or enter a postal code',
     unavailable: 'Couldn’t find your location – try again or enter a postal code',

@@ -17,6 +17,7 @@ export const offices: typeof english = {
     approximate: 'environ {{kilometres}} km',
   },
   location: {
+    openSettings: 'Réglages',
     denied: 'Localisation désactivée – entrez plutôt un code postal',
     servicesOff:
       'La localisation du téléphone est désactivée – activez-la ou entrez un code postal',
