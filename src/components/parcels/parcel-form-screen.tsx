@@ -48,10 +48,7 @@ export function ParcelFormScreen({ parcel }: { parcel?: Parcel }): ReactElement 
               label={t('parcels.fields.sentOn')}
               value={parseLocalDate(field.value)}
               isInvalid={fieldState.invalid}
-              onChange={(date) => {
-                field.onChange(toLocalDate(date));
-                field.onBlur();
-              }}
+              onChange={(date) => field.onChange(toLocalDate(date))}
             />
           </Field>
         )}

@@ -16,11 +16,13 @@ import { useAppStore } from '@/hooks/use-application';
 import { DeadlineCard } from './deadline-card';
 import { ParcelRow } from './parcel-row';
 import { ParcelSheet } from './parcel-sheet';
+import { useParcelActions } from './use-parcel-actions';
 
 export function ParcelLog({ onShowGuide }: { onShowGuide: () => void }): ReactElement {
   const { t } = useTranslation();
   const parcels = useAppStore('parcels', (state) => state.parcels);
   const items = useMemo(() => buildParcelLogItems(parcels), [parcels]);
+  const actions = useParcelActions();
   // A closed sheet keeps its parcel, which it renders during the exit animation.
   const [sheet, setSheet] = useState<{ parcel: Parcel; isOpen: boolean } | null>(null);
   const openSheet = useCallback((parcel: Parcel) => setSheet({ parcel, isOpen: true }), []);
@@ -55,12 +57,18 @@ export function ParcelLog({ onShowGuide }: { onShowGuide: () => void }): ReactEl
             </View>
           ) : (
             <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-              <ParcelRow parcel={item.parcel} onSelect={openSheet} />
+              <ParcelRow parcel={item.parcel} actions={actions} onSelect={openSheet} />
             </RowGroupItem>
           )
         }
       />
-      {sheet && <ParcelSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheet && (
+        <ParcelSheet
+          {...sheet}
+          actions={actions}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
     </>
   );
 }

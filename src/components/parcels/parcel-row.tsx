@@ -14,10 +14,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import type { Tone } from '@/components/ui/tones';
 import type { Parcel, ParcelStatus } from '@/domain/parcel';
-import { useAdapters } from '@/hooks/use-application';
 import { useIsTextLarge } from '@/hooks/use-environment';
 
-import { useParcelActions } from './use-parcel-actions';
+import type { ParcelActions } from './use-parcel-actions';
 import { useParcelText } from './use-parcel-text';
 
 const STATUS_STYLES: Record<ParcelStatus, { icon: LucideIcon; tone: Tone }> = {
@@ -26,23 +25,26 @@ const STATUS_STYLES: Record<ParcelStatus, { icon: LucideIcon; tone: Tone }> = {
   lost: { icon: PackageX, tone: 'destructive' },
 };
 
-type ParcelRowProps = { parcel: Parcel; onSelect: (parcel: Parcel) => void };
+type ParcelRowProps = {
+  parcel: Parcel;
+  actions: ParcelActions;
+  onSelect: (parcel: Parcel) => void;
+};
 
 export const ParcelRow = memo(function ParcelRow({
   parcel,
+  actions,
   onSelect,
 }: ParcelRowProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
   const isTextLarge = useIsTextLarge();
   const { summary } = useParcelText(parcel);
-  const { changeStatus, removeParcel } = useParcelActions(parcel.id);
   const { icon, tone } = STATUS_STYLES[parcel.status];
   const statusLabel = t(`parcels.statuses.${parcel.status}`);
   const badge = <Badge label={statusLabel} tone={tone} />;
 
   return (
-    <SwipeToDelete itemId={parcel.id} onDelete={removeParcel}>
+    <SwipeToDelete itemId={parcel.id} onDelete={() => actions.deleteParcel(parcel.id)}>
       <ListRow
         title={parcel.contents}
         subtitle={summary}
@@ -60,10 +62,7 @@ export const ParcelRow = memo(function ParcelRow({
           icon={Check}
           variant="secondary"
           className="mx-3.5 mb-3"
-          onPress={() => {
-            system.playHaptic();
-            void changeStatus('received');
-          }}
+          onPress={() => actions.markReceived(parcel.id)}
         />
       )}
     </SwipeToDelete>

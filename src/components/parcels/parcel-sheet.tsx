@@ -13,18 +13,22 @@ import type { Parcel } from '@/domain/parcel';
 import { useCopyText } from '@/hooks/use-copy-text';
 
 import { StatusControl } from './status-control';
-import { useParcelActions } from './use-parcel-actions';
+import type { ParcelActions } from './use-parcel-actions';
 import { useParcelText } from './use-parcel-text';
 
-type ParcelSheetProps = { parcel: Parcel; isOpen: boolean; onClose: () => void };
+type ParcelSheetProps = {
+  parcel: Parcel;
+  actions: ParcelActions;
+  isOpen: boolean;
+  onClose: () => void;
+};
 
 /** The details and actions of `parcel`. Each action closes the sheet, which would cover its toast. */
-export function ParcelSheet({ parcel, isOpen, onClose }: ParcelSheetProps): ReactElement {
+export function ParcelSheet({ parcel, actions, isOpen, onClose }: ParcelSheetProps): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { details } = useParcelText(parcel);
   const { id, contents, status, trackingNumber } = parcel;
-  const { changeStatus, removeParcel } = useParcelActions(id);
 
   return (
     <ActionSheet
@@ -41,7 +45,7 @@ export function ParcelSheet({ parcel, isOpen, onClose }: ParcelSheetProps): Reac
           label: t('common.delete'),
           icon: Trash2,
           variant: 'destructive',
-          onPress: () => void removeParcel(),
+          onPress: () => void actions.deleteParcel(id),
         },
       ]}
       onClose={onClose}
@@ -50,7 +54,7 @@ export function ParcelSheet({ parcel, isOpen, onClose }: ParcelSheetProps): Reac
         status={status}
         onChange={(nextStatus) => {
           onClose();
-          void changeStatus(nextStatus);
+          void actions.changeStatus(id, nextStatus);
         }}
       />
       {trackingNumber ? (

@@ -5,6 +5,7 @@ import {
   launchApp,
   pickDate,
   resumeApp,
+  sendEvent,
   tapControl,
   typeText,
 } from '@tests/support/app-driver';
@@ -79,6 +80,19 @@ describe('My parcels', () => {
     await tapControl(/^Mark as received/);
 
     expect(screen.getByRole('button', { name: /^Coffee.*Received$/ })).toBeVisible();
+  });
+
+  test.each([
+    [150, 1],
+    [500, 0],
+  ])('two taps %d ms apart leave %d of 2 parcels in transit', async (delayMs, expectedCount) => {
+    await launchApp({ url: '/parcels', recordScale: 2 });
+    await sendEvent(screen.getAllByText('Mark as received')[0], 'press');
+    await advanceTime(delayMs);
+
+    await tapControl(/^Mark as received/);
+
+    expect(screen.queryAllByText('Mark as received')).toHaveLength(expectedCount);
   });
 
   test('undo restores the previous status', async () => {

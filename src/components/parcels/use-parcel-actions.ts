@@ -1,38 +1,52 @@
-import { useTranslation } from 'react-i18next';
+import { useMemo, useRef } from 'react';
 
 import type { ParcelStatus } from '@/domain/parcel';
-import { useAppStore } from '@/hooks/use-application';
+import { useApplication } from '@/hooks/use-application';
 import { useWrite } from '@/hooks/use-write';
 
-/** Each action offers an undo, and resolves to whether its write succeeded. */
-type ParcelActions = {
-  changeStatus: (status: ParcelStatus) => Promise<boolean>;
-  removeParcel: () => Promise<boolean>;
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Each action offers an undo. A returned promise resolves to whether the write succeeded. */
+export type ParcelActions = {
+  changeStatus: (parcelId: string, status: ParcelStatus) => Promise<boolean>;
+  markReceived: (parcelId: string) => void;
+  deleteParcel: (parcelId: string) => Promise<boolean>;
 };
 
-export function useParcelActions(parcelId: string): ParcelActions {
-  const { t } = useTranslation();
-  const saveParcel = useAppStore('parcels', (state) => state.saveParcel);
-  const setParcelStatus = useAppStore('parcels', (state) => state.setParcelStatus);
-  const deleteParcel = useAppStore('parcels', (state) => state.deleteParcel);
-  const showToast = useAppStore('toasts', (state) => state.showToast);
+/** The result is referentially stable, for the memoized rows. */
+export function useParcelActions(): ParcelActions {
+  const { adapters, stores, i18n } = useApplication();
   const awaitWrite = useWrite();
+  const isThrottledRef = useRef(false);
 
-  async function setStatusWithUndo(status: ParcelStatus): Promise<void> {
-    const previousStatus = await setParcelStatus(parcelId, status);
-    if (!previousStatus) return;
-    showToast(t(`parcels.statusChanged.${status}`), async () => {
-      await setParcelStatus(parcelId, previousStatus);
-    });
-  }
+  return useMemo(() => {
+    const { saveParcel, setParcelStatus, deleteParcel } = stores.parcels.getState();
+    const { showToast } = stores.toasts.getState();
 
-  async function deleteWithUndo(): Promise<void> {
-    const deletedParcel = await deleteParcel(parcelId);
-    if (deletedParcel) showToast(t('parcels.deleted'), () => saveParcel(deletedParcel));
-  }
+    async function setStatusWithUndo(parcelId: string, status: ParcelStatus): Promise<void> {
+      const previousStatus = await setParcelStatus(parcelId, status);
+      if (!previousStatus) return;
+      showToast(i18n.t(`parcels.statusChanged.${status}`), async () => {
+        await setParcelStatus(parcelId, previousStatus);
+      });
+    }
 
-  return {
-    changeStatus: (status) => awaitWrite(setStatusWithUndo(status)),
-    removeParcel: () => awaitWrite(deleteWithUndo()),
-  };
+    async function deleteWithUndo(parcelId: string): Promise<void> {
+      const deletedParcel = await deleteParcel(parcelId);
+      if (deletedParcel) showToast(i18n.t('parcels.deleted'), () => saveParcel(deletedParcel));
+    }
+
+    return {
+      changeStatus: (parcelId, status) => awaitWrite(setStatusWithUndo(parcelId, status)),
+      markReceived(parcelId) {
+        // The row moves at once, so the second tap of a double tap hits the next row's button.
+        if (isThrottledRef.current) return;
+        isThrottledRef.current = true;
+        setTimeout(() => (isThrottledRef.current = false), DOUBLE_TAP_INTERVAL_MS);
+        adapters.system.playHaptic();
+        void awaitWrite(setStatusWithUndo(parcelId, 'received'));
+      },
+      deleteParcel: (parcelId) => awaitWrite(deleteWithUndo(parcelId)),
+    };
+  }, [adapters, awaitWrite, i18n, stores]);
 }

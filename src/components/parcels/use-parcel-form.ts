@@ -17,8 +17,6 @@ export function useParcelForm(
 
   return useForm({
     resolver: zodResolver(createParcelFormSchema(maxSentOn)),
-    // Validation on each change would reject the "0" that begins "0.5".
-    mode: 'onTouched',
     defaultValues: {
       contents: parcel?.contents ?? '',
       sentOn: parcel?.sentOn ?? today,
