@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { Text } from '@/components/ui/text';
 import { buildMailtoUrl } from '@/domain/contact-mail';
 import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useCopyText } from '@/hooks/use-copy-text';
@@ -47,7 +48,7 @@ export function ComposeResultSheets({
       <ActionSheet
         isOpen={result === 'unavailable'}
         title={t('contact.unavailable.title')}
-        message={t('contact.unavailable.message', { address: mail.recipient })}
+        message={t('contact.unavailable.message')}
         actions={[
           { ...copyAddressAction, variant: 'primary' },
           {
@@ -63,7 +64,11 @@ export function ComposeResultSheets({
         ]}
         cancelLabel={t('common.close')}
         onClose={onClose}
-      />
+      >
+        <Text selectable variant="section" className="pb-2">
+          {mail.recipient}
+        </Text>
+      </ActionSheet>
       <ActionSheet
         isOpen={result === 'opened'}
         title={t('contact.opened.title')}

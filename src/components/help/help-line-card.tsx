@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Globe from 'lucide-react-native/icons/globe';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +14,8 @@ import type { Tone } from '@/components/ui/tones';
 import type { HelpLine } from '@/domain/content/item-schemas';
 import { useIsTextLarge } from '@/hooks/use-environment';
 import type { PhoneActions } from '@/hooks/use-phone-actions';
+
+const WORD_JOINER = '\u2060';
 
 type HelpLineCardProps = {
   line: Omit<HelpLine, 'id'>;
@@ -45,16 +47,15 @@ export function HelpLineCard({
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button
+        <PhoneButton
           label={t('help.call', { phoneNumber: phone })}
           icon={Phone}
           variant={buttonVariant}
-          className="max-w-full grow"
           accessibilityHint={name}
           onPress={() => callNumber(phone)}
         />
         {smsNumber ? (
-          <Button
+          <PhoneButton
             label={
               smsKeyword
                 ? t('help.textKeyword', { phoneNumber: smsNumber, keyword: smsKeyword })
@@ -62,22 +63,32 @@ export function HelpLineCard({
             }
             icon={MessageCircle}
             variant={buttonVariant}
-            className="max-w-full grow"
             accessibilityHint={name}
             onPress={() => textNumber(smsNumber, smsKeyword)}
           />
         ) : null}
         {internationalPhone ? (
-          <Button
+          <PhoneButton
             label={t('help.callFromAbroad', { phoneNumber: internationalPhone })}
             icon={Globe}
             variant="outline"
-            className="max-w-full grow"
             accessibilityHint={name}
             onPress={() => callNumber(internationalPhone)}
           />
         ) : null}
       </View>
     </Card>
+  );
+}
+
+/** A button whose `label` wraps before its phone number, never at one of the number's hyphens. */
+function PhoneButton({ label, ...props }: ComponentProps<typeof Button>): ReactElement {
+  return (
+    <Button
+      label={label.replaceAll('-', `-${WORD_JOINER}`)}
+      aria-label={label}
+      className="max-w-full grow px-2"
+      {...props}
+    />
   );
 }

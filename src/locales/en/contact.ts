@@ -41,7 +41,7 @@ export const contact = {
   },
   unavailable: {
     title: 'No mail app available',
-    message: 'Your draft is still here. You can write to {{address}} from any e-mail account.',
+    message: 'Your draft is still here. You can write to this address from any e-mail account.',
     copyMessage: 'Copy message',
     messageCopied: 'Message copied',
     tryAnotherApp: 'Try another mail app',

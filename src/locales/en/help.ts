@@ -3,7 +3,7 @@ export const help = {
   supportLines: 'Someone to talk to',
   emergency: {
     name: 'Emergency',
-    description: 'If you or someone else is in danger right now.',
+    description: 'If anyone is in danger right now.',
   },
   suicideCrisis: {
     name: '9-8-8 Suicide Crisis Helpline',

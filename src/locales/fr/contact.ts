@@ -46,7 +46,7 @@ export const contact: typeof english = {
   unavailable: {
     title: 'Aucune appli de courriel disponible',
     message:
-      'Votre brouillon est toujours là. Vous pouvez écrire à {{address}} à partir de n’importe quel compte de courriel.',
+      'Votre brouillon est toujours là. Vous pouvez écrire à cette adresse à partir de n’importe quel compte de courriel.',
     copyMessage: 'Copier le message',
     messageCopied: 'Message copié',
     tryAnotherApp: 'Essayer une autre appli',

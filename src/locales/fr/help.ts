@@ -5,7 +5,7 @@ export const help: typeof english = {
   supportLines: 'Quelqu’un à qui parler',
   emergency: {
     name: 'Urgence',
-    description: 'Si vous ou une autre personne êtes en danger immédiat.',
+    description: 'Si quelqu’un est en danger immédiat.',
   },
   suicideCrisis: {
     name: '9-8-8\u00a0: Ligne d’aide en cas de crise de suicide',
