@@ -246,6 +246,7 @@ describe('the in-app browser', () => {
 
   test('keeps a loaded page when the connection is lost', async () => {
     const phone = await openLink(PAGE_URL);
+    await sendEvent(getBrowserView(), 'progress', 1);
 
     await changeDevice(phone, { connectionType: 'offline' });
 

@@ -16,7 +16,7 @@ export const resources = {
   },
   offline: {
     title: 'Take the guides with you',
-    message: 'Saved PDFs open without a connection, even at sea.',
+    message: 'Saved PDFs open anywhere, even at sea.',
     completeTitle: 'Ready to go offline',
     completeMessage: 'Every PDF is on this phone. Web links still need a connection.',
     progress_one: '{{savedCount}} of {{count}} PDF saved',

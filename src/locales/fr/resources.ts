@@ -75,7 +75,7 @@ export const resources: typeof english = {
     confirm: 'Télécharger maintenant',
     cancel: 'Plus tard',
   },
-  update: { message: 'Une autre version est offerte', action: 'Mettre à jour' },
+  update: { message: 'Autre version offerte', action: 'Mettre à jour' },
   remove: {
     action: 'Supprimer le téléchargement',
     title: 'Supprimer ce téléchargement?',

@@ -8,7 +8,7 @@ import type { TransferOptions } from '@/types/pdf';
 import { transferPdf } from './pdf-transfer.service';
 
 type PdfStorage = {
-  /** Omits a row whose file is missing, and deletes each file that has no row. */
+  /** Omits a row whose file is missing. A file without a row is deleted and sets `wasInterrupted`. */
   loadPdfs: () => Promise<{ savedPdfs: SavedPdf[]; wasInterrupted: boolean }>;
   /** Replaces an earlier file of `source` on success, and leaves no new file on failure. */
   savePdf: (source: PdfSource, options: TransferOptions) => Promise<SavedPdf>;
@@ -65,8 +65,8 @@ export function createPdfStorage({ pdfFiles, system }: Adapters, database: Datab
         .catch((error: unknown) => logError('deleteDownload failed', error));
     },
     async deleteAllPdfs() {
-      await repository.deleteAllDownloads();
       await deleteFiles(await pdfFiles.listFileNames());
+      await repository.deleteAllDownloads();
     },
   };
 }
