@@ -62,7 +62,7 @@ export function usePhoneActions(): PhoneActions {
         ]}
         onClose={() => setIsSheetOpen(false)}
       >
-        <Text selectable variant="screenTitle" className="pb-2">
+        <Text selectable variant="title" className="pb-2">
           {fallback.phoneNumber}
         </Text>
       </ActionSheet>
