@@ -12,6 +12,9 @@ const COUNTRY_NAMES = [
   'Canada',
   'United States of America',
   'Greenland',
+  'Iceland',
+  'Mexico',
+  'Bahamas',
   'St. Pierre and Miquelon',
 ];
 
