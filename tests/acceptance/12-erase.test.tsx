@@ -66,6 +66,9 @@ async function typeMarkersIntoEveryField() {
 
   await openRoute('/offices');
   await typeText('Postal code', 'marker-postal-end');
+
+  await openRoute('/search');
+  await typeText('Search Porchlight', 'marker-search-end');
 }
 
 test('erasing returns to onboarding, with no way back', async () => {

@@ -50,9 +50,7 @@ export function DataSection(): ReactElement {
           onPress={() => router.navigate('/privacy')}
         />
       </RowGroup>
-      {hasFailed && (
-        <Banner icon={CircleAlert} tone="destructive" message={t('settings.erase.failed')} />
-      )}
+      {hasFailed && <Banner icon={CircleAlert} message={t('settings.erase.failed')} />}
       <Button
         label={t('settings.erase.action')}
         icon={Trash2}
