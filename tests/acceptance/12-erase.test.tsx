@@ -1,3 +1,4 @@
+import '@tests/support/checklist-driver';
 import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
