@@ -13,9 +13,10 @@ type AddItemBarProps = {
   autoFocus: boolean;
   /** Resolves to whether `texts` were saved. */
   onAdd: (texts: string[]) => Promise<boolean>;
+  onBlur: () => void;
 };
 
-export function AddItemBar({ autoFocus, onAdd }: AddItemBarProps): ReactElement {
+export function AddItemBar({ autoFocus, onAdd, onBlur }: AddItemBarProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
   const [draft, setDraft] = useState('');
@@ -59,7 +60,8 @@ export function AddItemBar({ autoFocus, onAdd }: AddItemBarProps): ReactElement 
             isInvalid={hasOverlongLine}
             returnKeyType="next"
             submitBehavior="submit"
-            className="field-sizing-content max-h-32"
+            className="field-sizing-content max-h-32 resize-none"
+            onBlur={onBlur}
             onChangeText={handleChangeText}
             onSubmitEditing={() => void submitDraft()}
           />

@@ -43,19 +43,22 @@ export function ChecklistDetailScreen({
   const [isInitiallyEmpty] = useState(itemIds.length === 0);
   const rowLimit = useRowLimit(itemIds.length);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const isScrollPendingRef = useRef(false);
+  // Added rows are measured over several frames, so scrolling continues until the next interaction.
+  const isAutoScrollingRef = useRef(false);
 
   async function handleAdd(texts: string[]): Promise<boolean> {
     const isSaved = await awaitWrite(addItems(checklistId, texts));
-    isScrollPendingRef.current = isSaved;
+    isAutoScrollingRef.current = isSaved;
     if (isSaved) system.announceMessage(t('checklists.item.added', { count: texts.length }));
     return isSaved;
   }
 
   function scrollToAddedItems(): void {
-    if (!isScrollPendingRef.current) return;
-    scrollRef.current?.scrollToEnd();
-    isScrollPendingRef.current = rowLimit < itemIds.length;
+    if (isAutoScrollingRef.current) scrollRef.current?.scrollToEnd();
+  }
+
+  function stopAutoScroll(): void {
+    isAutoScrollingRef.current = false;
   }
 
   return (
@@ -65,7 +68,7 @@ export function ChecklistDetailScreen({
           <ChecklistMenu checklistId={checklistId} name={name} />
         </StackHeader>
       }
-      footer={<AddItemBar autoFocus={isInitiallyEmpty} onAdd={handleAdd} />}
+      footer={<AddItemBar autoFocus={isInitiallyEmpty} onAdd={handleAdd} onBlur={stopAutoScroll} />}
     >
       <Animated.ScrollView
         ref={scrollRef}
@@ -73,6 +76,7 @@ export function ChecklistDetailScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
         onContentSizeChange={scrollToAddedItems}
+        onTouchStart={stopAutoScroll}
         onScrollBeginDrag={() => Keyboard.dismiss()}
       >
         <ChecklistSummary checklistId={checklistId} />

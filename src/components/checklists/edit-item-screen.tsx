@@ -42,6 +42,7 @@ export function EditItemScreen({ checklistId, item }: EditItemScreenProps): Reac
         label={t('checklists.item.text')}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
+        className="field-sizing-content resize-none"
       />
       <Controller
         control={control}
@@ -59,7 +60,7 @@ export function EditItemScreen({ checklistId, item }: EditItemScreenProps): Reac
         control={control}
         name="note"
         label={t('checklists.item.note')}
-        className="min-h-32"
+        className="min-h-32 resize-none"
       />
       <Button
         label={t('checklists.item.delete')}

@@ -3,6 +3,9 @@ import type { Stage } from '@/domain/deployment-stage';
 
 import type { Database, SqlExecutor } from '../database';
 
+// Each statement is an asynchronous native call, and SQLite limits its parameter count.
+const ITEMS_PER_STATEMENT = 100;
+
 type ChecklistRow = {
   id: string;
   name: string;
@@ -52,16 +55,27 @@ function upsertChecklist(executor: SqlExecutor, checklist: Checklist): Promise<v
   );
 }
 
-function upsertItem(
+async function upsertItems(
   executor: SqlExecutor,
   checklistId: string,
-  item: ChecklistItem,
+  items: readonly ChecklistItem[],
 ): Promise<void> {
-  return executor.runStatement(
-    `REPLACE INTO checklist_items (id, checklist_id, text, done, due_date, note, position)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [item.id, checklistId, item.text, Number(item.done), item.dueDate, item.note, item.position],
-  );
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STATEMENT) {
+    const batch = items.slice(startIndex, startIndex + ITEMS_PER_STATEMENT);
+    await executor.runStatement(
+      `REPLACE INTO checklist_items (id, checklist_id, text, done, due_date, note, position)
+       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+      batch.flatMap((item) => [
+        item.id,
+        checklistId,
+        item.text,
+        Number(item.done),
+        item.dueDate,
+        item.note,
+        item.position,
+      ]),
+    );
+  }
 }
 
 function parseChecklistRow(row: ChecklistRow): Checklist {
@@ -105,7 +119,7 @@ export function createChecklistRepository(database: Database): ChecklistReposito
         for (const { id } of removedItems) {
           await transaction.runStatement('DELETE FROM checklist_items WHERE id = ?', [id]);
         }
-        for (const item of changedItems) await upsertItem(transaction, checklist.id, item);
+        await upsertItems(transaction, checklist.id, changedItems);
       });
     },
     deleteChecklist: (checklistId) =>
