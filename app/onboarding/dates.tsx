@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DatesScreen } from '@/components/onboarding/dates-screen';
+import { useRouteParameter } from '@/hooks/use-route-parameter';
 
 export default function DatesRoute(): ReactElement {
-  const { role } = useLocalSearchParams<{ role?: string }>();
+  const role = useRouteParameter('role');
   return <DatesScreen role={role === 'member' ? 'member' : 'family'} />;
 }

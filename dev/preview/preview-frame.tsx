@@ -1,3 +1,4 @@
+import './native-behaviour.css';
 import boldFont from '@assets/fonts/Figtree-Bold.ttf';
 import extraBoldFont from '@assets/fonts/Figtree-ExtraBold.ttf';
 import mediumFont from '@assets/fonts/Figtree-Medium.ttf';

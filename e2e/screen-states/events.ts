@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { buildEventPath } from '../../src/domain/event-urls';
+import { encodeRouteParameter } from '../../src/domain/route-parameter';
 import { buildFeed } from '../../tests/support/build-feed';
 import { changeDevice, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 const LIST_URL = '/events';
-const DETAIL_URL = buildEventPath('parcel-packing@example.org_single');
+const DETAIL_URL = `/events/${encodeRouteParameter('parcel-packing@example.org_single')}`;
 const EMPTY_CALENDAR = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nEND:VCALENDAR\r\n';
 
 function waitForEvents(page: Page) {
@@ -74,12 +74,12 @@ export const EVENT_STATES: ScreenState[] = [
   { name: 'events-detail', url: DETAIL_URL, prepare: waitForDetail },
   {
     name: 'events-detail-multi-day',
-    url: buildEventPath('family-retreat@example.org_single'),
+    url: `/events/${encodeRouteParameter('family-retreat@example.org_single')}`,
     prepare: waitForDetail,
   },
   {
     name: 'events-detail-all-day',
-    url: buildEventPath('staff-training@example.org_single'),
+    url: `/events/${encodeRouteParameter('staff-training@example.org_single')}`,
     prepare: waitForDetail,
   },
   { name: 'events-add-saved', url: DETAIL_URL, prepare: addEvent },

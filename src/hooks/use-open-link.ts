@@ -1,9 +1,16 @@
+import { router } from 'expo-router';
+
 import { listPdfSources } from '@/domain/resources/resource-groups';
+import { encodeRouteParameter } from '@/domain/route-parameter';
 import { getLinkTarget } from '@/domain/url-policy';
-import { navigateToBrowser, navigateToPdf } from '@/lib/viewer-navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { useApplication } from './use-application';
 import { useOpenExternally } from './use-open-externally';
+
+function openBrowser(url: string): void {
+  router.navigate({ pathname: '/browser', params: { url: encodeRouteParameter(url) } });
+}
 
 /** Returns a function that opens `url` in the PDF viewer, the in-app browser or another app. */
 export function useOpenLink(): (url: string) => void {
@@ -19,9 +26,9 @@ export function useOpenLink(): (url: string) => void {
     );
     const target = getLinkTarget(url, adapters.feedUrl);
 
-    if (knownPdf) navigateToPdf(knownPdf.id);
-    else if (target === 'pdf') navigateToPdf(downloads.addLinkedPdf(url).id);
-    else if (target === 'browser') navigateToBrowser(url);
+    if (knownPdf) navigateToRecord('/pdf', knownPdf.id);
+    else if (target === 'pdf') navigateToRecord('/pdf', downloads.addLinkedPdf(url).id);
+    else if (target === 'browser') openBrowser(url);
     else openExternally(url);
   };
 }

@@ -40,7 +40,11 @@ function createFormatters(locale: string): Formatters {
     locale,
     formatDate(date, style) {
       dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
-      return dateFormats[style].format(date);
+      const text = dateFormats[style].format(date);
+      // French writes the first day of a month as an ordinal, which Intl does not.
+      return locale === 'fr-CA' && 'day' in DATE_STYLES[style]
+        ? text.replace(/\b1(?=\s)/, '1er')
+        : text;
     },
     formatNumber(value, style) {
       numberFormats[style] ??= new Intl.NumberFormat(locale, NUMBER_STYLES[style]);

@@ -1,4 +1,3 @@
-import '@tests/support/checklist-driver';
 import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { Uniwind } from 'uniwind';
 
 import { THEME_COLORS } from '@/hooks/use-theme-color';
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// The sortable list observes its scroll view by native tag, which the ScrollView mock lacks.
+jest.mocked(ScrollView.prototype).getScrollableNode.mockReturnValue(1);
 
 // Jest does not compile global.css.
 const placeholderColors = Object.fromEntries(

@@ -60,7 +60,7 @@ export function AddItemBar({ autoFocus, onAdd, onBlur }: AddItemBarProps): React
             isInvalid={hasOverlongLine}
             returnKeyType="next"
             submitBehavior="submit"
-            className="field-sizing-content max-h-32 resize-none"
+            className="max-h-32"
             onBlur={onBlur}
             onChangeText={handleChangeText}
             onSubmitEditing={() => void submitDraft()}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -10,7 +9,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppStore } from '@/hooks/use-application';
 import { useWrite } from '@/hooks/use-write';
-import { navigateBack } from '@/lib/navigation';
+import { navigateToRecord, navigateBack } from '@/lib/navigation';
 
 import { useUndoableDeletions } from './use-undoable-deletions';
 
@@ -44,8 +43,7 @@ export function ChecklistMenu({ checklistId, name }: ChecklistMenuProps): ReactE
           {
             label: t('checklists.rename'),
             icon: Pencil,
-            onPress: () =>
-              router.navigate({ pathname: '/checklists/[id]/rename', params: { id: checklistId } }),
+            onPress: () => navigateToRecord('/checklists/[id]/rename', checklistId),
           },
           {
             label: t('checklists.reset.action'),

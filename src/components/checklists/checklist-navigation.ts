@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 
-export function openChecklist(id: string): void {
-  router.navigate({ pathname: '/checklists/[id]', params: { id } });
-}
+import { navigateToRecord } from '@/lib/navigation';
 
 /** Removes the creation screens from the stack first, so that Back leads to the Checklists tab. */
 export function openCreatedChecklist(id: string): void {
   router.dismissTo('/checklists');
-  openChecklist(id);
+  navigateToRecord('/checklists/[id]', id);
 }

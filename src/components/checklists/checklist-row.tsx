@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/text';
 import { calculateChecklistProgress, type Checklist, isItemOverdue } from '@/domain/checklist';
 import { useToday } from '@/hooks/use-environment';
 import { useWrite } from '@/hooks/use-write';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { getChecklistIcon } from './checklist-icons';
-import { openChecklist } from './checklist-navigation';
 import { useUndoableDeletions } from './use-undoable-deletions';
 
 type ChecklistRowProps = { checklist: Checklist };
@@ -43,7 +43,7 @@ export const ChecklistRow = memo(function ChecklistRow({
         aria-label={[name, progressText, overdueText].filter(Boolean).join(', ')}
         leading={<IconTile icon={ratio === 1 ? CheckCheck : getChecklistIcon(templateId, stage)} />}
         className="py-3.5"
-        onPress={() => openChecklist(id)}
+        onPress={() => navigateToRecord('/checklists/[id]', id)}
       >
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="secondary">{progressText}</Text>

@@ -42,7 +42,6 @@ export function EditItemScreen({ checklistId, item }: EditItemScreenProps): Reac
         label={t('checklists.item.text')}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        className="field-sizing-content resize-none"
       />
       <Controller
         control={control}
@@ -60,7 +59,7 @@ export function EditItemScreen({ checklistId, item }: EditItemScreenProps): Reac
         control={control}
         name="note"
         label={t('checklists.item.note')}
-        className="min-h-32 resize-none"
+        className="min-h-32"
       />
       <Button
         label={t('checklists.item.delete')}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { selectStageItems } from '@/domain/content/stage-items';
 import type { Stage } from '@/domain/deployment-stage';
 import { useAppStore } from '@/hooks/use-application';
 import { useRole } from '@/hooks/use-deployment';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { getChecklistIcon } from './checklist-icons';
 
@@ -40,9 +40,7 @@ export function TemplateSection({
             subtitle={t('checklists.itemCount', { count: items.length })}
             leading={<IconTile icon={getChecklistIcon(id, stage)} />}
             trailing={<Icon icon={CirclePlus} color="primary" size={24} />}
-            onPress={() =>
-              router.navigate({ pathname: '/checklists/templates/[id]', params: { id } })
-            }
+            onPress={() => navigateToRecord('/checklists/templates/[id]', id)}
           />
         ))}
       </RowGroup>

@@ -37,10 +37,7 @@ export function EventDetailScreen({ event }: { event: CalendarEvent }): ReactEle
             <BodyText body={text} variant="reading" />
           </Section>
         ) : null}
-        <LinkSection
-          title={t('events.detail.links')}
-          links={links.filter(({ url }) => URL.canParse(url))}
-        />
+        <LinkSection title={t('events.detail.links')} links={links} />
       </ScrollBody>
     </Screen>
   );

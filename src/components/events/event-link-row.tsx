@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import type { CalendarEvent } from '@/domain/calendar/calendar-event';
-import { buildEventPath } from '@/domain/event-urls';
 import { useEventText } from '@/hooks/use-event-text';
+import { navigateToRecord } from '@/lib/navigation';
 
 /** An event outside the Events list, where no month heading gives its date. */
 export function EventLinkRow({ event }: { event: CalendarEvent }): ReactElement {
@@ -16,7 +15,7 @@ export function EventLinkRow({ event }: { event: CalendarEvent }): ReactElement 
       title={formatTitle(event)}
       subtitle={formatDateTime(event)}
       leading={<IconTile icon={CalendarDays} />}
-      onPress={() => router.navigate(buildEventPath(event.id))}
+      onPress={() => navigateToRecord('/events/[id]', event.id)}
     />
   );
 }

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { CalendarEvent } from '@/domain/calendar/calendar-event';
 import { splitLocation } from '@/domain/event-location';
-import { buildEventPath } from '@/domain/event-urls';
 import { useIsTextLarge } from '@/hooks/use-environment';
 import { useEventText } from '@/hooks/use-event-text';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { DateTile } from './date-tile';
 
@@ -25,7 +24,7 @@ export function EventRow({ event, date }: { event: CalendarEvent; date: Date }):
       title={title}
       aria-label={[title, dateTime, venue].filter(Boolean).join(', ')}
       leading={<DateTile date={date} />}
-      onPress={() => router.navigate(buildEventPath(event.id))}
+      onPress={() => navigateToRecord('/events/[id]', event.id)}
     >
       <Text variant="secondary" numberOfLines={isTextLarge ? undefined : 2}>
         {venue ? `${time} · ${venue}` : time}

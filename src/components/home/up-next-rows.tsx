@@ -7,11 +7,9 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openChecklist } from '@/components/checklists/checklist-navigation';
 import { useDueLabel } from '@/components/checklists/use-due-label';
 import { EventLinkRow } from '@/components/events/event-link-row';
 import { useDeadlineText } from '@/components/parcels/use-deadline-text';
-import { openTip } from '@/components/tips/tip-navigation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import type { Checklist, ChecklistItem } from '@/domain/checklist';
@@ -21,6 +19,7 @@ import type { Milestone } from '@/domain/milestones';
 import type { UpNextEntry } from '@/domain/up-next';
 import { useToday } from '@/hooks/use-environment';
 import { useFormatters } from '@/hooks/use-formatters';
+import { navigateToRecord } from '@/lib/navigation';
 
 function TipRow({ tip, unreadCount }: { tip: Tip; unreadCount: number }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ function TipRow({ tip, unreadCount }: { tip: Tip; unreadCount: number }): ReactE
       title={tip.title}
       subtitle={t('home.newTip', { count: unreadCount })}
       leading={<IconTile icon={Lightbulb} tone="accent" />}
-      onPress={() => openTip(tip.id)}
+      onPress={() => navigateToRecord('/tips/[id]', tip.id)}
     />
   );
 }
@@ -47,7 +46,7 @@ function DueItemRow({
       title={item.text}
       subtitle={[dueLabel?.text, checklist.name].join(' · ')}
       leading={<IconTile icon={ListChecks} />}
-      onPress={() => openChecklist(checklist.id)}
+      onPress={() => navigateToRecord('/checklists/[id]', checklist.id)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { getDisplayHost } from '@/domain/url-policy';
 import { useOpenLink } from '@/hooks/use-open-link';
 
 type LinkSectionProps = { title: string; links: readonly { label: string; url: string }[] };
@@ -20,7 +21,7 @@ export function LinkSection({ title, links }: LinkSectionProps): ReactElement | 
           <ListRow
             key={index}
             title={label}
-            subtitle={new URL(url).hostname}
+            subtitle={getDisplayHost(url)}
             leading={<IconTile icon={Globe} />}
             onPress={() => openLink(url)}
           />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import type { OfficeResult, OfficeSearch } from '@/domain/offices/office-search';
 import { useIsOffline } from '@/hooks/use-environment';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { AnnouncedBanner } from './announced-banner';
 import { CallButton } from './call-button';
@@ -40,7 +40,7 @@ export function OfficeResults({ search, onClearFilter, onCall }: OfficeResultsPr
       onOpen() {
         Keyboard.dismiss();
         selectOffice(id);
-        router.navigate({ pathname: '/offices/[id]', params: { id } });
+        navigateToRecord('/offices/[id]', id);
       },
     };
   }

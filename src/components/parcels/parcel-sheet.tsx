@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import type { Parcel } from '@/domain/parcel';
 import { useCopyText } from '@/hooks/use-copy-text';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { StatusControl } from './status-control';
 import type { ParcelActions } from './use-parcel-actions';
@@ -39,7 +39,7 @@ export function ParcelSheet({ parcel, actions, isOpen, onClose }: ParcelSheetPro
         {
           label: t('parcels.edit'),
           icon: Pencil,
-          onPress: () => router.navigate({ pathname: '/parcels/[id]', params: { id } }),
+          onPress: () => navigateToRecord('/parcels/[id]', id),
         },
         {
           label: t('common.delete'),

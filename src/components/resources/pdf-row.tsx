@@ -20,7 +20,7 @@ import { MAX_PDF_MEGABYTES } from '@/domain/resources/download-size';
 import { hasUpdate, type PdfSource } from '@/domain/resources/pdf';
 import { useAppStore } from '@/hooks/use-application';
 import { mergeClassNames } from '@/lib/class-names';
-import { navigateToPdf } from '@/lib/viewer-navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
 import { DownloadProgressBar } from './download-progress-bar';
 import { useSizeFormat } from './use-size-format';
@@ -78,7 +78,7 @@ export function PdfRow({ source, onDownload, onUpdate, onRemove }: PdfRowProps):
           leading={<IconTile icon={FileText} tone={isSaved ? 'primary' : 'accent'} />}
           trailing={hasButton ? null : <Icon icon={Download} color="primary" />}
           className={mergeClassNames('flex-1', hasButton && 'pr-0')}
-          onPress={opensPdfScreen ? () => navigateToPdf(id) : onDownload}
+          onPress={opensPdfScreen ? () => navigateToRecord('/pdf', id) : onDownload}
         >
           {statusLabel ? <StatusLine label={statusLabel} isSaved={isSaved} /> : null}
         </ListRow>

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
 import { useApplication } from '@/hooks/use-application';
-import { navigateToPdf } from '@/lib/viewer-navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
 /**
  * Returns a setter for the id of the one PDF that opens as soon as it is saved. Leaving the screen
@@ -18,7 +18,7 @@ export function useOpenWhenSaved(): (id: string | null) => void {
         const id = pendingIdRef.current;
         if (id === null || !savedPdfs.has(id)) return;
         pendingIdRef.current = null;
-        navigateToPdf(id);
+        navigateToRecord('/pdf', id);
       });
       return () => {
         unsubscribe();

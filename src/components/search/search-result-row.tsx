@@ -8,34 +8,29 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openChecklist } from '@/components/checklists/checklist-navigation';
 import { EventLinkRow } from '@/components/events/event-link-row';
 import { useLocalityText } from '@/components/offices/use-office-text';
-import { openTip } from '@/components/tips/tip-navigation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import type { Office, Resource } from '@/domain/content/item-schemas';
+import { encodeRouteParameter } from '@/domain/route-parameter';
 import type { SearchEntry } from '@/domain/search/search-index';
-import { canLoadUrl } from '@/domain/url-policy';
-import { useAdapters } from '@/hooks/use-application';
 import { useOpenLink } from '@/hooks/use-open-link';
-import { navigateToPdf } from '@/lib/viewer-navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
 function ResourceResult({
-  resource: { id, title, category, kind, url },
+  resource: { title, category, kind, url },
 }: {
   resource: Resource;
 }): ReactElement {
   const { t } = useTranslation();
-  const { feedUrl } = useAdapters();
   const openLink = useOpenLink();
-  const isDownloadable = kind === 'pdf' && canLoadUrl(url, feedUrl);
   return (
     <ListRow
       title={title}
       subtitle={`${t(`resources.kinds.${kind}`)} · ${category}`}
       leading={<IconTile icon={kind === 'pdf' ? FileText : Globe} />}
-      onPress={() => (isDownloadable ? navigateToPdf(id) : openLink(url))}
+      onPress={() => openLink(url)}
     />
   );
 }
@@ -47,7 +42,7 @@ function OfficeResult({ office }: { office: Office }): ReactElement {
       title={office.name}
       subtitle={localityText}
       leading={<IconTile icon={MapPin} />}
-      onPress={() => router.navigate({ pathname: '/offices/[id]', params: { id: office.id } })}
+      onPress={() => navigateToRecord('/offices/[id]', office.id)}
     />
   );
 }
@@ -64,7 +59,7 @@ export function SearchResultRow({
           title={title}
           subtitle={target.checklist.name}
           leading={<IconTile icon={ListChecks} />}
-          onPress={() => openChecklist(target.checklist.id)}
+          onPress={() => navigateToRecord('/checklists/[id]', target.checklist.id)}
         />
       );
     case 'tips':
@@ -73,7 +68,7 @@ export function SearchResultRow({
           title={title}
           subtitle={target.tip.summary}
           leading={<IconTile icon={Lightbulb} />}
-          onPress={() => openTip(target.tip.id)}
+          onPress={() => navigateToRecord('/tips/[id]', target.tip.id)}
         />
       );
     case 'parcelSections':
@@ -82,7 +77,10 @@ export function SearchResultRow({
           title={title}
           leading={<IconTile icon={Package} />}
           onPress={() =>
-            router.navigate({ pathname: '/parcels', params: { section: target.section.id } })
+            router.navigate({
+              pathname: '/parcels',
+              params: { section: encodeRouteParameter(target.section.id) },
+            })
           }
         />
       );

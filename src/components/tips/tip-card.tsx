@@ -7,8 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Tip } from '@/domain/content/item-schemas';
 import { useAppStore } from '@/hooks/use-application';
-
-import { openTip } from './tip-navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
 export function TipCard({ tip }: { tip: Tip }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function TipCard({ tip }: { tip: Tip }): ReactElement {
           {isUnread && <View className="size-2.5 rounded-full bg-accent" />}
         </View>
       }
-      onPress={() => openTip(tip.id)}
+      onPress={() => navigateToRecord('/tips/[id]', tip.id)}
     />
   );
 }

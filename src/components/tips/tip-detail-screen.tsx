@@ -18,6 +18,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Tip } from '@/domain/content/item-schemas';
+import { encodeRouteParameter } from '@/domain/route-parameter';
 import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useStageTips } from '@/hooks/use-stage-tips';
 import { useWrite } from '@/hooks/use-write';
@@ -85,7 +86,7 @@ export function TipDetailScreen({ tip }: { tip: Tip }): ReactElement {
                 title={nextTip.title}
                 subtitle={nextTip.summary}
                 leading={<IconTile icon={Lightbulb} tone="accent" />}
-                onPress={() => router.setParams({ id: nextTip.id })}
+                onPress={() => router.setParams({ id: encodeRouteParameter(nextTip.id) })}
               />
             </RowGroup>
           </Section>

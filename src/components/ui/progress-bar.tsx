@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { mergeClassNames } from '@/lib/class-names';
 
-const ANIMATION_DURATION_MS = 400;
+// An ease-in would restart on each update of a download, and the bar would lag behind it.
+const TIMING_CONFIG = { duration: 400, easing: Easing.out(Easing.quad) };
 
 type ProgressBarProps = {
   /** From 0 to 1. */
@@ -21,7 +22,7 @@ export function ProgressBar({
   className,
 }: ProgressBarProps): ReactElement {
   const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${ratio * 100}%`, { duration: ANIMATION_DURATION_MS }),
+    width: withTiming(`${ratio * 100}%`, TIMING_CONFIG),
   }));
 
   return (

@@ -32,7 +32,8 @@ export function parseEventDescription(description: string | null): EventDescript
 
   const linksByUrl = new Map<string, EventLink>();
   for (const link of [...links, ...findBareLinks(text)]) {
-    if (WEB_URL_PATTERN.test(link.url) && !linksByUrl.has(link.url)) linksByUrl.set(link.url, link);
+    const isWebUrl = WEB_URL_PATTERN.test(link.url) && URL.canParse(link.url);
+    if (isWebUrl && !linksByUrl.has(link.url)) linksByUrl.set(link.url, link);
   }
   return { text, links: [...linksByUrl.values()] };
 }

@@ -1,4 +1,4 @@
-import { type ContentFeed, parseContentFeed } from '@/domain/content/content-feed';
+import type { ContentFeed } from '@/domain/content/content-feed';
 
 import type { Database } from '../database';
 
@@ -17,7 +17,8 @@ export function createContentRepository(database: Database): ContentRepository {
         'SELECT * FROM content_feed',
       );
       if (!row) return null;
-      const { feed } = parseContentFeed(JSON.parse(row.document));
+      // The document was validated before it was stored. A change to its shape needs a migration.
+      const feed: ContentFeed = JSON.parse(row.document);
       return { feed, fetchedAt: new Date(row.fetched_at) };
     },
     saveFeed: ({ feed, fetchedAt }) =>
