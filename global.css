@@ -1,9 +1,8 @@
 @import 'tailwindcss' source(none);
 @import 'uniwind';
 
-@source './app';
-@source './src';
-@source './dev';
+@source './src/{adapters,components,hooks}';
+@source not './src/**/*.test.{ts,tsx}';
 
 @theme {
   /* Spacing is fixed and type is in rem, so that only text follows the system's text size. */

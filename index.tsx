@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './global.css';
 import { registerRootComponent } from 'expo';
 
 import { createDeviceAdapters } from '@/adapters/create-device-adapters';

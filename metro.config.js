@@ -1,4 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/create-metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: './global.css' });
+module.exports = withUniwindConfig(createMetroConfig(__dirname), { cssEntryFile: './global.css' });

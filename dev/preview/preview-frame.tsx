@@ -1,4 +1,3 @@
-import './native-behaviour.css';
 import boldFont from '@assets/fonts/Figtree-Bold.ttf';
 import extraBoldFont from '@assets/fonts/Figtree-ExtraBold.ttf';
 import mediumFont from '@assets/fonts/Figtree-Medium.ttf';

@@ -1,6 +1,6 @@
 import { type Document, type ErrorCode, isPair, parseDocument, visit, type YAMLError } from 'yaml';
 
-export type YamlProblem = { lineNumber: number; message: string };
+type YamlProblem = { lineNumber: number; message: string };
 
 export type YamlResult =
   | { status: 'success'; value: unknown }
@@ -32,8 +32,8 @@ const NON_TEXT_FIELDS = new Set([
   'isLocationApproximate',
 ]);
 
-// The indentation, list marker and key of a line.
-const LINE_PREFIX_PATTERN = /^[ \u00A0-]*(?:\w+:\u00A0)?/gm;
+// The indentation, list marker and key of a line. The bound on the key limits backtracking.
+const LINE_PREFIX_PATTERN = /^[ \u00A0-]*(?:\w{1,40}:\u00A0)?/gm;
 
 /** Reads each scalar as a string or `null`, so that quoting a date or a number changes nothing. */
 export function parseYaml(sourceText: string): YamlResult {

@@ -9,7 +9,7 @@ export const CENTRE_FILE_NAME = 'centre.yaml';
 export const CALENDAR_FILE_NAME = 'calendar.ics';
 export const PDF_DIRECTORY = 'files';
 
-export const COLLECTION_DIRECTORIES = {
+const COLLECTION_DIRECTORIES = {
   tips: 'tips',
   templates: 'templates',
   resources: 'resources',

@@ -1,4 +1,3 @@
-import '../../global.css';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 

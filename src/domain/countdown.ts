@@ -4,7 +4,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { ClockMode, DeploymentDates } from './deployment';
 
-export type ClockDirection = 'untilReturn' | 'sinceReturn';
+type ClockDirection = 'untilReturn' | 'sinceReturn';
 
 export type ClockReading =
   | { kind: 'today' }

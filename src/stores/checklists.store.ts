@@ -14,7 +14,7 @@ import { createChecklistRepository } from '@/services/db/repositories/checklist.
 
 import type { StoreDependencies } from './store-dependencies';
 
-export type UndoDeletion = () => Promise<void>;
+type UndoDeletion = () => Promise<void>;
 
 export type ChecklistsState = {
   /** Newest first. A checklist or item that a write did not change keeps its identity. */

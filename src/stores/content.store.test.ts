@@ -13,7 +13,7 @@ async function createFixture() {
     phone,
     content,
     tips,
-    refreshWith(feed) {
+    refreshWith: (feed) => {
       phone.adapters.httpClient.setResponse(FEED_URL, JSON.stringify(feed));
       return content.getState().refreshContent();
     },

@@ -11,7 +11,7 @@ import { createContentRepository } from '@/services/db/repositories/content.repo
 import type { ProfileState } from './profile.store';
 import type { StoreDependencies } from './store-dependencies';
 
-export type RefreshResult = 'updated' | 'unchanged' | 'failed' | 'noFeed';
+type RefreshResult = 'updated' | 'unchanged' | 'failed' | 'noFeed';
 
 export type ContentState = {
   /** The stored feed, or else the bundled one, in the current language. */

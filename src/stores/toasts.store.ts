@@ -8,7 +8,7 @@ const TOAST_DURATION_MS = 5000;
 
 type UndoAction = () => Promise<void>;
 
-export type Toast = { id: number; message: string; onUndo?: UndoAction };
+type Toast = { id: number; message: string; onUndo?: UndoAction };
 
 export type ToastsState = {
   toasts: readonly Toast[];

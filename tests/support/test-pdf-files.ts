@@ -6,7 +6,7 @@ import {
 
 import type { TransferOptions } from '@/types/pdf';
 
-export const PDF_BODY = '%PDF-1.7\nThe pages of the document.\n%%EOF\n';
+const PDF_BODY = '%PDF-1.7\nThe pages of the document.\n%%EOF\n';
 
 type PdfResponse = {
   status?: number;

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-export interface EventLink {
+interface EventLink {
   label: string;
   url: string;
 }

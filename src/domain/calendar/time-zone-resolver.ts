@@ -1,10 +1,12 @@
+import windowsTimeZones from '@assets/windows-time-zones.json';
 import { tzlib_get_ical_block, tzlib_get_timezones } from 'timezones-ical-library';
-import { findIana } from 'windows-iana';
 
 import { DEVICE_ZONE, UTC_ZONE } from './date-time';
 import type { TimeZone } from './date-time';
 import { indexProperties } from './properties';
 import { parseTimeZone } from './time-zone-definition';
+
+const IANA_NAMES_BY_WINDOWS_NAME = new Map(Object.entries(windowsTimeZones));
 
 /** Returns the zone for `tzid`, or the zone of floating times when `tzid` is omitted. */
 export type ResolveTimeZone = (tzid?: string) => TimeZone;
@@ -54,7 +56,7 @@ function splitDefinitions(timeZoneText: string): string[] {
 }
 
 function loadBundledTimeZone(tzid: string, horizonMs: number): TimeZone | null {
-  const name = findBundledName(tzid) ?? findIana(getWindowsName(tzid), '001')[0];
+  const name = findBundledName(tzid) ?? IANA_NAMES_BY_WINDOWS_NAME.get(getWindowsName(tzid));
   if (!name) return null;
   const [definition] = tzlib_get_ical_block(name);
   return definition ? parseTimeZone(definition, { horizonMs, hasUtcOnsets: false }) : null;
@@ -69,7 +71,7 @@ function findBundledName(tzid: string): string | undefined {
   return [tzlib_get_timezones()].flat().find((name) => name.toLowerCase() === lowercaseName);
 }
 
-/** Maps Outlook's display names for Canadian zones, which windows-iana lacks, to Windows names. */
+/** Maps Outlook's display names for Canadian zones to Windows names. */
 function getWindowsName(tzid: string): string {
   if (tzid.endsWith('Saskatchewan')) return 'Canada Central Standard Time';
   if (tzid.endsWith('Newfoundland')) return 'Newfoundland Standard Time';

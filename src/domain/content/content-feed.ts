@@ -67,7 +67,7 @@ export const EMPTY_FEED: ContentFeed = {
   mailingDeadlines: [],
 };
 
-export type SkippedItem = { collection: keyof FeedCollections; index: number; reason: string };
+type SkippedItem = { collection: keyof FeedCollections; index: number; reason: string };
 
 export type ParsedContentFeed = { feed: ContentFeed; skippedItems: SkippedItem[] };
 

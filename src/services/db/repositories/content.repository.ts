@@ -2,7 +2,7 @@ import type { ContentFeed } from '@/domain/content/content-feed';
 
 import type { Database } from '../database';
 
-export type StoredFeed = { feed: ContentFeed; fetchedAt: Date };
+type StoredFeed = { feed: ContentFeed; fetchedAt: Date };
 
 export type ContentRepository = {
   getStoredFeed: () => Promise<StoredFeed | null>;

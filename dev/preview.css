@@ -1,3 +1,7 @@
+@import '../global.css';
+
+@source './{browser,preview}';
+
 /* A native multiline input grows with its text and has no resize handle. */
 textarea {
   field-sizing: content;
