@@ -8,6 +8,12 @@ import type { PhotoAdapter } from '@/types/photos';
 
 const MAX_WIDTH_PIXELS = 1440;
 const JPEG_QUALITY = 0.85;
+// The picker and the manipulator write here. A failed or interrupted pick leaves its copy behind.
+const LIBRARY_CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+function deleteIfExists(entry: Directory | File): void {
+  if (entry.exists) entry.delete();
+}
 
 /** The picker's copy keeps the GPS tags of the original. A re-encoded JPEG has no metadata. */
 async function encodeWithoutMetadata({ uri, width }: ImagePickerAsset): Promise<File> {
@@ -33,7 +39,7 @@ export function createPhotoAdapter(): PhotoAdapter {
         await encodedFile.move(temporaryFile);
         return temporaryFile.uri;
       } finally {
-        new File(asset.uri).delete();
+        deleteIfExists(new File(asset.uri));
       }
     },
     async savePhoto(uri) {
@@ -44,7 +50,10 @@ export function createPhotoAdapter(): PhotoAdapter {
     },
     getPhotoUri: (fileName) => new File(photoDirectory, fileName).uri,
     async deletePhotos(retainedFileName) {
-      if (temporaryDirectory.exists) temporaryDirectory.delete();
+      deleteIfExists(temporaryDirectory);
+      for (const directoryName of LIBRARY_CACHE_DIRECTORY_NAMES) {
+        deleteIfExists(new Directory(Paths.cache, directoryName));
+      }
       if (!photoDirectory.exists) return;
       for (const entry of photoDirectory.list()) {
         if (entry.name !== retainedFileName) entry.delete();
