@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { PickerSheet } from '@/components/ui/picker-sheet';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useThemeColor } from '@/hooks/use-theme-color';
+import { logError } from '@/lib/logger';
 import type { DateTimePickerProps } from '@/types/date-time-picker';
 
 function AndroidPicker({
@@ -33,6 +34,11 @@ function AndroidPicker({
         onClose();
       },
       onDismiss: onClose,
+      // Without `onClose`, `isOpen` would stay true and the field could not open the dialog again.
+      onError: (error) => {
+        logError('DateTimePickerAndroid.open failed', error);
+        onClose();
+      },
     });
   });
 
