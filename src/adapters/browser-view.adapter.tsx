@@ -1,12 +1,29 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useImperativeHandle, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {
+  BackHandler,
+  // @ts-expect-error: a public export that only React Native's opt-in strict types declare.
+  Networking,
+  Platform,
+} from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { BrowserViewProps } from '@/types/browser-view';
 
 // The library hands an address outside this list to the system without calling our callback.
 const ALL_ORIGINS = ['*'];
+
+/** On Android, `incognito` deletes cookies only at mount, so those of the last visit stay on disk. */
+function clearAndroidCookies(): void {
+  if (Platform.OS === 'android') Networking.clearCookies(() => undefined);
+}
 
 export function BrowserView({
   ref,
@@ -24,6 +41,8 @@ export function BrowserView({
     goForward: () => webViewRef.current?.goForward(),
     reload: () => webViewRef.current?.reload(),
   }));
+
+  useEffect(() => () => clearAndroidCookies(), []);
 
   // Android's back button traverses the page history before it leaves the screen.
   useFocusEffect(
