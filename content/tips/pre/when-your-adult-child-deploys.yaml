@@ -1,6 +1,5 @@
 order: 6
 publishedAt: 2027-01-10
-targetRole: family
 title:
   en: When your adult child deploys
   fr: Quand votre enfant part en mission

@@ -1,6 +1,5 @@
 order: 7
 publishedAt: 2027-01-10
-targetRole: family
 title:
   en: Seeing your adult child again
   fr: Revoir votre enfant après la mission

@@ -64,19 +64,19 @@ export function OfficeResults({ search, onClearFilter, onCall }: OfficeResultsPr
 
   return (
     <>
-      {hasResults && !isOffline && (
-        <OfficeMap
-          offices={results.map(({ office }) => office)}
-          selectedOfficeId={selectedOfficeId}
-          onSelectOffice={featureOffice}
-        />
-      )}
       {status === 'noMatch' && (
         <AnnouncedBanner
           icon={SearchX}
           tone="primary"
           message={t('offices.noMatch')}
           action={{ label: t('offices.clear'), onPress: onClearFilter }}
+        />
+      )}
+      {hasResults && !isOffline && (
+        <OfficeMap
+          offices={results.map(({ office }) => office)}
+          selectedOfficeId={selectedOfficeId}
+          onSelectOffice={featureOffice}
         />
       )}
       {hasResults && postalAreaPrefix ? (

@@ -31,7 +31,7 @@ export function BodyText({ body, variant = 'body' }: BodyTextProps): ReactElemen
   }
 
   return (
-    <View className={variant === 'reading' ? 'gap-3.5' : 'gap-2'}>
+    <View className={variant === 'reading' ? 'gap-3.5' : 'gap-3'}>
       {parseTextBlocks(body).map(({ kind, text }, index) => (
         <View key={index} className="flex-row gap-2.5">
           {kind === 'bullet' && (

@@ -6,7 +6,7 @@ const PHONE_NUMBER_PATTERN = /\b(?:1[- \u00A0])?\d{3}[- \u00A0]\d{3}-\d{4}\b/;
 const LINK_PATTERN = new RegExp(`(${URL_PATTERN.source}|${PHONE_NUMBER_PATTERN.source})`);
 
 function getSpanKind(text: string): TextSpan['kind'] {
-  if (URL_PATTERN.test(text)) return 'url';
+  if (URL_PATTERN.test(text)) return URL.canParse(text) ? 'url' : 'text';
   return PHONE_NUMBER_PATTERN.test(text) ? 'phoneNumber' : 'text';
 }
 
