@@ -1,38 +1,85 @@
 import { z } from 'zod';
 
 import type { ParsedContentFeed } from '@/domain/content/content-feed';
-import { webUrlSchema } from '@/domain/content/field-schemas';
+import { isBlank, textSchema } from '@/domain/content/field-schemas';
+import { linkSchema, templateItemSchema } from '@/domain/content/item-schemas';
 
-type FieldPath = (string | number)[];
+type FieldPath = PropertyKey[];
 
-/** Describes the items that the app skipped in `document` and the URLs that it dropped. */
+const FILTERED_ARRAYS: { collection: string; key: string; elementSchema: z.ZodType }[] = [
+  { collection: 'tips', key: 'links', elementSchema: linkSchema },
+  { collection: 'templates', key: 'items', elementSchema: templateItemSchema },
+  { collection: 'offices', key: 'services', elementSchema: textSchema },
+];
+const OPTIONAL_ARRAY_KEYS = new Set(['links', 'services']);
+const URL_KEYS = new Set(['url', 'website', 'calendarFeedUrl']);
+
+/** Describes the items, fields and array elements of `document` that the app omitted. */
 export function findOmissions(document: unknown, parsedFeed: ParsedContentFeed): string[] {
   const itemOmissions = parsedFeed.skippedItems.map(({ collection, index, reason }) => {
     const id = getValue(document, [collection, index, 'id']);
     return `${collection}[${index}]${typeof id === 'string' ? ` (${id})` : ''}: ${reason}`;
   });
-  const urlOmissions = findDroppedUrls(document, parsedFeed).map(
-    (fieldPath) =>
-      `${z.core.toDotPath(fieldPath)}: unsupported URL ${JSON.stringify(getValue(document, fieldPath))}`,
-  );
-  return [...itemOmissions, ...urlOmissions];
+  return [
+    ...itemOmissions,
+    ...findDroppedFields(document, parsedFeed).map((fieldPath) =>
+      describeValue(document, fieldPath),
+    ),
+    ...findDroppedElements(document).map((fieldPath) => describeValue(document, fieldPath)),
+  ];
 }
 
-// The app keeps the item around a dropped URL, so `skippedItems` does not mention it.
-function findDroppedUrls(document: unknown, { feed }: ParsedContentFeed): FieldPath[] {
-  const linkPaths = listElementPaths(document, ['tips'])
-    .flatMap(addFrenchPath)
-    .flatMap((tipPath) => listElementPaths(document, [...tipPath, 'links']))
-    .map((linkPath) => [...linkPath, 'url']);
-  const websitePaths = listElementPaths(document, ['offices'])
-    .flatMap(addFrenchPath)
-    .map((officePath) => [...officePath, 'website']);
+function describeValue(document: unknown, fieldPath: FieldPath): string {
+  const location = z.core.toDotPath(fieldPath);
+  const value = getValue(document, fieldPath);
+  if (value === undefined) return `${location}: missing value`;
+  const reason = URL_KEYS.has(String(fieldPath.at(-1))) ? 'unsupported URL' : 'invalid value';
+  return `${location}: ${reason} ${JSON.stringify(value)}`;
+}
 
-  const droppedPaths = [...linkPaths, ...websitePaths].filter(
-    (fieldPath) => !webUrlSchema.safeParse(getValue(document, fieldPath)).success,
+function findDroppedFields(
+  document: unknown,
+  { feed, skippedItems }: ParsedContentFeed,
+): FieldPath[] {
+  const itemFieldPaths = Object.keys(feed).flatMap((collection) =>
+    listElementPaths(document, [collection])
+      .filter(
+        (_itemPath, index) =>
+          !skippedItems.some((item) => item.collection === collection && item.index === index),
+      )
+      .flatMap((itemPath, index) =>
+        compareFields(document, itemPath, getValue(feed, [collection, index])),
+      ),
   );
-  if (!feed.calendarFeedUrl) droppedPaths.push(['calendarFeedUrl']);
-  return droppedPaths.filter((fieldPath) => Boolean(getValue(document, fieldPath)));
+  return [...compareFields(document, [], feed), ...itemFieldPaths];
+}
+
+// Zod removes an unknown key, but keeps the key of a dropped field with the value `undefined`.
+function compareFields(document: unknown, fieldPath: FieldPath, parsedValue: unknown): FieldPath[] {
+  if (parsedValue === undefined) return isAbsent(document, fieldPath) ? [] : [fieldPath];
+  if (typeof parsedValue !== 'object' || parsedValue === null || Array.isArray(parsedValue))
+    return [];
+  return Object.entries(parsedValue).flatMap(([key, value]) =>
+    compareFields(document, [...fieldPath, key], value),
+  );
+}
+
+function isAbsent(document: unknown, fieldPath: FieldPath): boolean {
+  const value = getValue(document, fieldPath);
+  if (!Array.isArray(value)) return value === undefined || isBlank(value);
+  return value.length === 0 && OPTIONAL_ARRAY_KEYS.has(String(fieldPath.at(-1)));
+}
+
+function findDroppedElements(document: unknown): FieldPath[] {
+  return FILTERED_ARRAYS.flatMap(({ collection, key, elementSchema }) =>
+    listElementPaths(document, [collection])
+      .flatMap(addFrenchPath)
+      .flatMap((itemPath) => listElementPaths(document, [...itemPath, key]))
+      .flatMap((elementPath) => {
+        const issue = elementSchema.safeParse(getValue(document, elementPath)).error?.issues[0];
+        return issue ? [[...elementPath, ...issue.path]] : [];
+      }),
+  );
 }
 
 function addFrenchPath(itemPath: FieldPath): FieldPath[] {

@@ -9,6 +9,7 @@ test.each([
   ['empty French', 'Préparez-vous', '', 'title.fr: The French text is missing.'],
   ['an ambiguous date', '2027-01-10', '01/10/2027', 'publishedAt: Expected a date as YYYY-MM-DD'],
   ['an impossible date', '2027-01-10', '2027-02-30', 'publishedAt: Expected a date'],
+  ['a timestamp', '2027-01-10', '2027-01-10T10:00:00Z', 'publishedAt: Expected a date'],
   ['a fractional order', 'order: 1', 'order: 1.5', 'order: Expected a whole number'],
   ['an unknown role', 'order: 1', 'order: 1\ntargetRole: spouse', 'targetRole: Unknown role.'],
   ['an unquoted colon', 'Plan ahead', 'Money: plan ahead', 'line 4: Unquoted ": "'],
@@ -61,6 +62,18 @@ test('rejects a checklist item that is too long for the app', () => {
   const files = { 'templates/pre/a.yaml': `name: Home\nitems:\n  - ${'a'.repeat(201)}\n` };
 
   expect(() => compileFiles(files)).toThrow('items[1]: The text exceeds 200 characters.');
+});
+
+test.each([
+  ['links[1].label', TIP_PATH, `${TIP_YAML}links:\n  - label: ""\n    url: https://example.org\n`],
+  ['links[1].url', TIP_PATH, `${TIP_YAML}links:\n  - label: Help\n    url: null\n`],
+  ['translations', TIP_PATH, `${TIP_YAML}translations: []\n`],
+  ['services[1]', 'offices/a.yaml', `${OFFICE_YAML}services: [""]\n`],
+  ['items[2]', 'templates/pre/a.yaml', 'name: Home\nitems: [Keys, ""]\n'],
+  ['items', 'templates/pre/a.yaml', 'name: Home\nitems: []\n'],
+  ['name.fr', 'templates/pre/a.yaml', `name: { en: Home, fr: ${'a'.repeat(61)} }\nitems: [Keys]\n`],
+])('rejects an invalid %s that the app would tolerate', (location, filePath, yaml) => {
+  expect(() => compileFiles({ [filePath]: yaml })).toThrow(`${filePath}: ${location}: `);
 });
 
 test('rejects a file that is not UTF-8', () => {

@@ -7,6 +7,8 @@ import { localizeFeed } from './localize-feed';
 import { resolveFeedUrls } from './resolve-feed-urls';
 
 const office = { id: 'north', name: 'North', latitude: 45, longitude: -75 };
+const template = { id: 'home', stage: 'pre', name: 'Home', items: ['Keys'] };
+const link = { label: 'Guide', url: 'https://centre.example/guide' };
 
 function parseFeed(overrides) {
   return parseContentFeed(buildFeed(overrides)).feed;
@@ -50,6 +52,55 @@ test('drops a link with an unsupported scheme and keeps its tip', () => {
 
   expect(parseFeed({ tips: [buildTip({ links })] }).tips).toEqual([buildTip()]);
 });
+
+test.each([{ ...link, label: ' ' }, { ...link, url: null }, null])(
+  'drops only the invalid link %j',
+  (invalidLink) => {
+    expect(parseFeed({ tips: [buildTip({ links: [invalidLink, link] })] }).tips).toEqual([
+      buildTip({ links: [link] }),
+    ]);
+  },
+);
+
+test('drops a blank service and keeps its office', () => {
+  expect(parseFeed({ offices: [{ ...office, services: ['', 'Child care'] }] }).offices).toEqual([
+    { ...office, services: ['Child care'] },
+  ]);
+});
+
+test('drops a blank checklist item and keeps its template', () => {
+  expect(parseFeed({ templates: [{ ...template, items: ['Keys', ''] }] }).templates).toEqual([
+    template,
+  ]);
+});
+
+test.each([
+  [[], template],
+  [{ fr: 'Maison' }, template],
+  [{ fr: { name: 'a'.repeat(61), items: ['Clés'] } }, { ...template, items: ['Clés'] }],
+  [{ fr: { name: 'Maison', items: [] } }, { ...template, name: 'Maison' }],
+  [{ fr: { items: [''] } }, template],
+])(
+  'falls back to the base text for the invalid part of translations %j',
+  (translations, expectedTemplate) => {
+    const feed = parseFeed({ templates: [{ ...template, translations }] });
+
+    expect(localizeFeed(feed, 'fr').templates).toMatchObject([expectedTemplate]);
+  },
+);
+
+test('ignores invalid top-level translations', () => {
+  expect(parseFeed({ translations: [] }).translations).toBeUndefined();
+});
+
+test.each(['2025-01-01T10:00:00Z', '2025-01-01T23:30:00.000-05:00'])(
+  'keeps the date of publishedAt %s',
+  (publishedAt) => {
+    expect(parseFeed({ tips: [buildTip({ publishedAt })] }).tips).toEqual([
+      buildTip({ publishedAt: '2025-01-01' }),
+    ]);
+  },
+);
 
 test.each([null, [], 'text', { version: 2 }, buildFeed({ version: '2' })])(
   'refuses %j as a feed',

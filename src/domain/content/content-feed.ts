@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { makeOptional, makeOptionalArray, relativeUrlSchema, textSchema } from './field-schemas';
+import {
+  makeLenient,
+  makeOptional,
+  makeOptionalArray,
+  makeTranslations,
+  relativeUrlSchema,
+  textSchema,
+} from './field-schemas';
 import {
   type ChecklistTemplate,
   type HelpLine,
@@ -23,13 +30,10 @@ export const feedHeaderSchema = z.object({
   version: z.int().nonnegative(),
   contactAddress: z.string().trim().pipe(z.email()),
   contactName: makeOptional(textSchema),
-  calendarFeedUrl: z
-    .union([z.url({ protocol: /^(https?|webcal)$/ }), relativeUrlSchema])
-    .optional()
-    .catch(undefined),
-  translations: makeOptional(
-    z.object({ fr: makeOptional(z.object({ contactName: makeOptional(textSchema) })) }),
+  calendarFeedUrl: makeLenient(
+    z.union([z.url({ protocol: /^(https?|webcal)$/ }), relativeUrlSchema]),
   ),
+  translations: makeTranslations({ contactName: makeLenient(textSchema) }),
 });
 
 // Items stay unknown here, so that one invalid item cannot reject the document.

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { ROLES } from '../deployment';
 import { STAGES } from '../deployment-stage';
 import {
-  dateSchema,
+  dateOrTimestampSchema,
+  makeFilteredArray,
+  makeLenient,
   makeOptional,
-  makeOptionalArray,
+  makeTranslatedArray,
   makeTranslations,
   relativeUrlSchema,
   textSchema,
@@ -16,12 +18,10 @@ export const MAX_CHECKLIST_NAME_LENGTH = 60;
 export const MAX_CHECKLIST_ITEM_LENGTH = 200;
 
 const optionalTextSchema = makeOptional(textSchema);
+const translatedTextSchema = makeLenient(textSchema);
 const targetRoleSchema = makeOptional(z.enum(ROLES));
 
-// A link with an unsupported scheme is dropped and its tip is kept.
-const linksSchema = z
-  .array(z.object({ label: textSchema, url: z.string().trim() }))
-  .transform((links) => links.filter((link) => webUrlSchema.safeParse(link.url).success));
+export const linkSchema = z.object({ label: textSchema, url: webUrlSchema });
 
 export const tipSchema = z.object({
   id: textSchema,
@@ -30,36 +30,36 @@ export const tipSchema = z.object({
   title: textSchema,
   summary: textSchema,
   body: textSchema,
-  links: makeOptional(linksSchema).default([]),
+  links: makeOptional(makeFilteredArray(linkSchema)).default([]),
   order: z.int(),
-  publishedAt: dateSchema,
+  publishedAt: dateOrTimestampSchema,
   translations: makeTranslations({
-    title: optionalTextSchema,
-    summary: optionalTextSchema,
-    body: optionalTextSchema,
-    links: makeOptional(linksSchema),
+    title: translatedTextSchema,
+    summary: translatedTextSchema,
+    body: translatedTextSchema,
+    links: makeTranslatedArray(linkSchema),
   }),
 });
 export type Tip = z.infer<typeof tipSchema>;
 
 const templateNameSchema = textSchema.max(MAX_CHECKLIST_NAME_LENGTH);
-const templateItemsSchema = z.array(textSchema.max(MAX_CHECKLIST_ITEM_LENGTH));
+export const templateItemSchema = textSchema.max(MAX_CHECKLIST_ITEM_LENGTH);
 
 export const templateSchema = z.object({
   id: textSchema,
   stage: z.enum(STAGES),
   targetRole: targetRoleSchema,
   name: templateNameSchema,
-  items: templateItemsSchema,
+  items: makeFilteredArray(templateItemSchema),
   translations: makeTranslations({
-    name: makeOptional(templateNameSchema),
-    items: makeOptional(templateItemsSchema),
+    name: makeLenient(templateNameSchema),
+    items: makeTranslatedArray(templateItemSchema),
   }),
 });
 export type ChecklistTemplate = z.infer<typeof templateSchema>;
 
 const resourceUrlSchema = z.union([webUrlSchema, relativeUrlSchema]);
-const sizeBytesSchema = makeOptional(z.int().nonnegative());
+const sizeBytesSchema = z.int().nonnegative();
 
 export const resourceSchema = z.object({
   id: textSchema,
@@ -67,18 +67,18 @@ export const resourceSchema = z.object({
   title: textSchema,
   kind: z.enum(['pdf', 'web']),
   url: resourceUrlSchema,
-  sizeBytes: sizeBytesSchema,
+  sizeBytes: makeOptional(sizeBytesSchema),
   translations: makeTranslations({
-    category: optionalTextSchema,
-    title: optionalTextSchema,
-    url: makeOptional(resourceUrlSchema),
-    sizeBytes: sizeBytesSchema,
+    category: translatedTextSchema,
+    title: translatedTextSchema,
+    url: makeLenient(resourceUrlSchema),
+    sizeBytes: makeLenient(sizeBytesSchema),
   }),
 });
 export type Resource = z.infer<typeof resourceSchema>;
 
 // A website with an unsupported scheme is dropped and its office is kept.
-const websiteSchema = webUrlSchema.optional().catch(undefined);
+const websiteSchema = makeLenient(webUrlSchema);
 
 export const officeSchema = z.object({
   id: textSchema,
@@ -93,14 +93,14 @@ export const officeSchema = z.object({
   phone: optionalTextSchema,
   website: websiteSchema,
   hours: optionalTextSchema,
-  services: makeOptionalArray(textSchema),
+  services: makeOptional(makeFilteredArray(textSchema)).default([]),
   translations: makeTranslations({
-    name: optionalTextSchema,
-    address: optionalTextSchema,
-    city: optionalTextSchema,
+    name: translatedTextSchema,
+    address: translatedTextSchema,
+    city: translatedTextSchema,
     website: websiteSchema,
-    hours: optionalTextSchema,
-    services: makeOptional(z.array(textSchema)),
+    hours: translatedTextSchema,
+    services: makeTranslatedArray(textSchema),
   }),
 });
 export type Office = z.infer<typeof officeSchema>;
@@ -110,7 +110,7 @@ export const parcelSectionSchema = z.object({
   heading: textSchema,
   body: textSchema,
   order: z.int(),
-  translations: makeTranslations({ heading: optionalTextSchema, body: optionalTextSchema }),
+  translations: makeTranslations({ heading: translatedTextSchema, body: translatedTextSchema }),
 });
 export type ParcelSection = z.infer<typeof parcelSectionSchema>;
 
@@ -123,9 +123,9 @@ export const helpLineSchema = z.object({
   smsNumber: optionalTextSchema,
   smsKeyword: optionalTextSchema,
   translations: makeTranslations({
-    name: optionalTextSchema,
-    description: optionalTextSchema,
-    smsKeyword: optionalTextSchema,
+    name: translatedTextSchema,
+    description: translatedTextSchema,
+    smsKeyword: translatedTextSchema,
   }),
 });
 export type HelpLine = z.infer<typeof helpLineSchema>;
@@ -133,7 +133,7 @@ export type HelpLine = z.infer<typeof helpLineSchema>;
 export const mailingDeadlineSchema = z.object({
   id: textSchema,
   title: textSchema,
-  date: dateSchema,
-  translations: makeTranslations({ title: optionalTextSchema }),
+  date: dateOrTimestampSchema,
+  translations: makeTranslations({ title: translatedTextSchema }),
 });
 export type MailingDeadline = z.infer<typeof mailingDeadlineSchema>;
