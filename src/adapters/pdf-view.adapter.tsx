@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import { useThemeColor } from '@/hooks/use-theme-color';
@@ -14,11 +14,25 @@ export function PdfView({
   maxScale,
   onLoad,
   onPageChange,
+  onScaleChange,
   onLinkPress,
   onError,
 }: PdfViewProps): ReactElement {
   const backgroundColor = useThemeColor('border');
   const spinnerColor = useThemeColor('primary');
+  const [appliedScale, setAppliedScale] = useState(scale);
+  const [isLoading, setIsLoading] = useState(true);
+
+  // Android reloads the document on each change of `scale`, and overlapping loads can crash.
+  if (!isLoading && scale !== appliedScale) {
+    setAppliedScale(scale);
+    setIsLoading(Platform.OS === 'android');
+  }
+
+  function handleLoadComplete(pageCount: number): void {
+    setIsLoading(false);
+    onLoad(pageCount);
+  }
 
   return (
     <Pdf
@@ -26,12 +40,13 @@ export function PdfView({
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH_POLICY}
       spacing={PAGE_SPACING}
-      scale={scale}
+      scale={appliedScale}
       maxScale={maxScale}
       style={{ flex: 1, backgroundColor }}
       renderActivityIndicator={() => <ActivityIndicator color={spinnerColor} />}
-      onLoadComplete={(pageCount) => onLoad(pageCount)}
+      onLoadComplete={handleLoadComplete}
       onPageChanged={(pageNumber) => onPageChange(pageNumber)}
+      onScaleChanged={onScaleChange}
       onPressLink={onLinkPress}
       onError={onError}
     />

@@ -129,19 +129,46 @@ describe('on a cellular connection', () => {
 });
 
 describe('deleteAllDownloads', () => {
-  test('silently removes saved, running and queued downloads', async () => {
-    const { phone, pdfFiles, getState, listSavedIds, listToasts } = await createDownloadFixture();
-    await getState().downloadPdfs([guide]);
-    pdfFiles.pauseResponse(PDF_URL);
-    void getState().downloadPdfs(largeGuides);
+  /** Has one saved, three running and one queued download. */
+  async function createFixtureWithDownloads() {
+    const fixture = await createDownloadFixture();
+    await fixture.getState().downloadPdfs([guide]);
+    fixture.pdfFiles.pauseResponse(PDF_URL);
+    void fixture.getState().downloadPdfs(largeGuides);
     await jest.advanceTimersByTimeAsync(0);
+    return fixture;
+  }
+
+  test('deletes every file', async () => {
+    const { getState, pdfFiles } = await createFixtureWithDownloads();
 
     await getState().deleteAllDownloads();
 
     expect(pdfFiles.files.size).toBe(0);
+  });
+
+  test('empties savedPdfs', async () => {
+    const { getState, listSavedIds } = await createFixtureWithDownloads();
+
+    await getState().deleteAllDownloads();
+
     expect(listSavedIds()).toEqual([]);
-    expect(listToasts()).toEqual([]);
+  });
+
+  test('deletes every row', async () => {
+    const { getState, phone } = await createFixtureWithDownloads();
+
+    await getState().deleteAllDownloads();
+
     expect(await phone.database.getRows('SELECT id FROM downloads')).toEqual([]);
+  });
+
+  test('shows no toast', async () => {
+    const { getState, listToasts } = await createFixtureWithDownloads();
+
+    await getState().deleteAllDownloads();
+
+    expect(listToasts()).toEqual([]);
   });
 
   test('waits for a transfer that completes despite the abort', async () => {

@@ -27,6 +27,7 @@ export type PdfViewProps = {
   onLoad: (pageCount: number) => void;
   /** `pageNumber` starts at 1. */
   onPageChange: (pageNumber: number) => void;
+  onScaleChange: (scale: number) => void;
   onLinkPress: (url: string) => void;
   onError: (error: unknown) => void;
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +19,16 @@ import { BrowserFailure } from './browser-failure';
 import { BrowserToolbar } from './browser-toolbar';
 
 const NO_HISTORY = { canGoBack: false, canGoForward: false };
+// A web view reports a progress of about 0.1 until it receives a document.
+const MIN_DOCUMENT_PROGRESS_RATIO = 0.2;
 
 export function BrowserScreen({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const { BrowserView, feedUrl } = useAdapters();
   const openLink = useOpenLink();
   const openExternally = useOpenExternally();
+  const navigation = useNavigation();
+  const hasDocumentRef = useRef(false);
   const browserRef = useRef<BrowserHandle>(null);
   const [initialUrl, setInitialUrl] = useState(url);
   const [location, setLocation] = useState<BrowserLocation>({ url, ...NO_HISTORY });
@@ -36,8 +41,17 @@ export function BrowserScreen({ url }: { url: string }): ReactElement {
   function shouldLoadRequest(request: BrowserRequest): boolean {
     if (!request.isTopFrame) return canLoadFrame(request.url, feedUrl);
     const target = getLinkTarget(request.url, feedUrl);
-    if (target === 'pdf' || target === 'system') openLink(request.url);
+    if (target === 'pdf' || target === 'system') {
+      // A redirect of the first request leaves this screen without a page to return to.
+      const shouldClose = !hasDocumentRef.current && navigation.isFocused();
+      openLink(request.url, shouldClose ? 'replace' : 'navigate');
+    }
     return target === 'browser';
+  }
+
+  function handleProgress(ratio: number): void {
+    if (ratio >= MIN_DOCUMENT_PROGRESS_RATIO) hasDocumentRef.current = true;
+    setProgressRatio(ratio);
   }
 
   function handleLocationChange(newLocation: BrowserLocation): void {
@@ -76,7 +90,7 @@ export function BrowserScreen({ url }: { url: string }): ReactElement {
             initialUrl={initialUrl}
             shouldLoadRequest={shouldLoadRequest}
             onLocationChange={handleLocationChange}
-            onProgress={setProgressRatio}
+            onProgress={handleProgress}
             onError={() => setHasFailed(true)}
           />
           {progressRatio < 1 && (

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useState } from 'react';
@@ -11,8 +12,8 @@ import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/use-application';
 import { useOpenLink } from '@/hooks/use-open-link';
 
-const MIN_SCALE = 1;
-const MAX_SCALE = 4;
+import { MAX_SCALE, MIN_SCALE, usePdfZoom } from './use-pdf-zoom';
+
 const SCALE_STEP = 0.5;
 
 type PdfViewerScreenProps = { title: string; fileName: string; onError: (error: unknown) => void };
@@ -23,7 +24,13 @@ export function PdfViewerScreen({ title, fileName, onError }: PdfViewerScreenPro
   const openLink = useOpenLink();
   const [pageCount, setPageCount] = useState(0);
   const [pageNumber, setPageNumber] = useState(1);
-  const [scale, setScale] = useState(MIN_SCALE);
+  const { requestedScale, currentScale, changeScale, handleScaleChange } = usePdfZoom();
+  const navigation = useNavigation();
+
+  function handleLinkPress(url: string): void {
+    // 'navigate' would reuse this screen for another PDF. The focus check ignores a second tap.
+    if (navigation.isFocused()) openLink(url, 'push');
+  }
 
   return (
     <Screen
@@ -38,14 +45,14 @@ export function PdfViewerScreen({ title, fileName, onError }: PdfViewerScreenPro
           <IconButton
             icon={ZoomOut}
             label={t('resources.viewer.zoomOut')}
-            disabled={scale <= MIN_SCALE}
-            onPress={() => setScale(scale - SCALE_STEP)}
+            disabled={currentScale <= MIN_SCALE}
+            onPress={() => changeScale(-SCALE_STEP)}
           />
           <IconButton
             icon={ZoomIn}
             label={t('resources.viewer.zoomIn')}
-            disabled={scale >= MAX_SCALE}
-            onPress={() => setScale(scale + SCALE_STEP)}
+            disabled={currentScale >= MAX_SCALE}
+            onPress={() => changeScale(SCALE_STEP)}
           />
         </View>
       }
@@ -53,11 +60,12 @@ export function PdfViewerScreen({ title, fileName, onError }: PdfViewerScreenPro
       <PdfView
         uri={pdfFiles.getFileUri(fileName)}
         title={title}
-        scale={scale}
+        scale={requestedScale}
         maxScale={MAX_SCALE}
         onLoad={setPageCount}
         onPageChange={setPageNumber}
-        onLinkPress={openLink}
+        onScaleChange={handleScaleChange}
+        onLinkPress={handleLinkPress}
         onError={onError}
       />
     </Screen>

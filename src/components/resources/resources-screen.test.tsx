@@ -42,19 +42,24 @@ async function completeTransfer(resumeResponse) {
 }
 
 describe('the list', () => {
-  test('shows categories, types, sizes and hosts', async () => {
-    const site = {
-      id: 'site',
-      category: 'Children',
-      title: 'Games',
-      kind: 'web',
-      url: 'https://www.site.example',
-    };
-    await launchResources([guide, planner, site]);
+  test('shows a category as a heading', async () => {
+    await launchResources([buildResource({ category: 'Children' })]);
 
     expect(screen.getByRole('heading', { name: 'Children' })).toBeVisible();
-    expect(screen.getByText('PDF · 1.2 MB')).toBeVisible();
-    expect(screen.getByText('PDF · 300 KB')).toBeVisible();
+  });
+
+  test.each([
+    ['PDF · 1.2 MB', guide],
+    ['PDF · 300 KB', planner],
+  ])('describes a PDF as "%s"', async (expectedText, resource) => {
+    await launchResources([resource]);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('shows the host of a web link', async () => {
+    await launchResources([buildResource({ kind: 'web', url: 'https://www.site.example' })]);
+
     expect(screen.getByText('Web link · site.example')).toBeVisible();
   });
 

@@ -123,6 +123,52 @@ describe('the PDF viewer', () => {
     expect(getPdfView()).toHaveProp('scale', 1.5);
   });
 
+  test('zooms from the scale of a pinch', async () => {
+    await openLink(PDF_URL);
+    await sendEvent(getPdfView(), 'scaleChange', 3);
+
+    await tapControl('Zoom out');
+
+    expect(getPdfView()).toHaveProp('scale', 2.5);
+  });
+
+  test('keeps the scale prop during a pinch', async () => {
+    await openLink(PDF_URL);
+
+    await sendEvent(getPdfView(), 'scaleChange', 3);
+
+    expect(getPdfView()).toHaveProp('scale', 1);
+  });
+
+  test('changes the scale prop to return to the scale before a pinch', async () => {
+    await openLink(PDF_URL);
+    await sendEvent(getPdfView(), 'scaleChange', 1.3);
+
+    await tapControl('Zoom out');
+
+    expect(getPdfView()).toHaveProp('scale', 1.001);
+  });
+
+  test('returns from a linked PDF to the first one', async () => {
+    await openLink(PDF_URL);
+    await sendEvent(getPdfView(), 'linkPress', 'https://site.example/annex.pdf');
+
+    await tapControl('Back');
+
+    expect(getPdfView()).toHaveProp('title', 'Family guide');
+  });
+
+  test('opens one viewer on a double tap of a link', async () => {
+    await openLink(PDF_URL);
+    const { onLinkPress } = getPdfView().props;
+    await act(async () => onLinkPress('https://site.example/annex.pdf'));
+    await act(async () => onLinkPress('https://site.example/annex.pdf'));
+
+    await tapControl('Back');
+
+    expect(getPdfView()).toHaveProp('title', 'Family guide');
+  });
+
   test('replaces an unreadable file with a new download', async () => {
     await openLink(PDF_URL);
     const { uri } = getPdfView().props;
@@ -211,6 +257,34 @@ describe('the in-app browser', () => {
 
     expect(await requestNavigation('https://site.example/form.pdf', true)).toBe(false);
     expect(getPdfView()).toHaveProp('title', 'Form');
+  });
+
+  test('is replaced by a PDF to which the first request redirects', async () => {
+    await openLink(PAGE_URL);
+    await sendEvent(getBrowserView(), 'progress', 0.1);
+    await requestNavigation('https://site.example/form.pdf', true);
+
+    await tapControl('Back');
+
+    expect(screen.getByText('Read more')).toBeVisible();
+  });
+
+  test('closes when the first request redirects to another app', async () => {
+    await openLink(PAGE_URL);
+
+    await requestNavigation('http://other.example/', true);
+
+    expect(screen.getByText('Read more')).toBeVisible();
+  });
+
+  test('stays under a PDF that a partly loaded page links to', async () => {
+    await openLink(PAGE_URL);
+    await sendEvent(getBrowserView(), 'progress', 0.6);
+    await requestNavigation('https://site.example/form.pdf', true);
+
+    await tapControl('Back');
+
+    expect(getBrowserView()).toBeVisible();
   });
 
   test('closes a forbidden page that loaded without a request', async () => {
