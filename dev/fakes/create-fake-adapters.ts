@@ -11,7 +11,14 @@ import { createFakeSystem } from './system.fake';
 
 type FakeAdapters = Pick<
   Adapters,
-  'appVersion' | 'system' | 'excludeFilesFromBackup' | 'network' | 'location' | 'mail' | 'calendar'
+  | 'appVersion'
+  | 'system'
+  | 'excludeFilesFromBackup'
+  | 'clearAndroidCookies'
+  | 'network'
+  | 'location'
+  | 'mail'
+  | 'calendar'
 > & { pushService: FakePushService };
 
 /** The stand-ins that the browser preview and Jest share. */
@@ -20,6 +27,7 @@ export function createFakeAdapters(device: SimulatedDevice): FakeAdapters {
     appVersion: expo.version,
     system: createFakeSystem(device),
     excludeFilesFromBackup: () => Promise.resolve(),
+    clearAndroidCookies: () => undefined,
     network: createFakeNetwork(device),
     location: createFakeLocation(device),
     mail: createFakeMail(device),

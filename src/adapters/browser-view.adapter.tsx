@@ -21,7 +21,8 @@ import type { BrowserViewProps } from '@/types/browser-view';
 const ALL_ORIGINS = ['*'];
 
 /** On Android, `incognito` deletes cookies only at mount, so those of the last visit stay on disk. */
-function clearAndroidCookies(): void {
+export function clearAndroidCookies(): void {
+  // Not awaited: the callback never runs on a device without a WebView provider.
   if (Platform.OS === 'android') Networking.clearCookies(() => undefined);
 }
 

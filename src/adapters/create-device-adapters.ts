@@ -4,7 +4,7 @@ import { buildFeedUrl } from '@/domain/content/feed-url';
 import type { Adapters } from '@/types/adapters';
 
 import { excludeFilesFromBackup } from './backup.adapter';
-import { BrowserView } from './browser-view.adapter';
+import { BrowserView, clearAndroidCookies } from './browser-view.adapter';
 import { createCalendarAdapter } from './calendar.adapter';
 import { DateTimePicker } from './date-time-picker.adapter';
 import { createHttpClient } from './http.adapter';
@@ -26,6 +26,7 @@ export function createDeviceAdapters(): Adapters {
     system: createSystemAdapter(),
     openSqlConnection,
     excludeFilesFromBackup,
+    clearAndroidCookies,
     httpClient: createHttpClient(),
     network: createNetworkAdapter(),
     photos: createPhotoAdapter(),

@@ -22,6 +22,8 @@ export type Adapters = {
   system: SystemAdapter;
   openSqlConnection: () => Promise<SqlConnection>;
   excludeFilesFromBackup: () => Promise<void>;
+  /** Deletes the web view's cookies. iOS never persists them. */
+  clearAndroidCookies: () => void;
   httpClient: HttpClient;
   network: NetworkAdapter;
   photos: PhotoAdapter;

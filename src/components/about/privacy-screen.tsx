@@ -17,8 +17,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useAdapters } from '@/hooks/use-application';
-import { runInBackground } from '@/lib/logger';
+import { useOpenSettings } from '@/hooks/use-open-settings';
 
 import { PrivacySummary } from './privacy-summary';
 
@@ -54,7 +53,7 @@ function TopicList({ topics }: { topics: typeof PERMISSIONS | typeof CONNECTIONS
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openSettings = useOpenSettings();
 
   return (
     <Screen header={<StackHeader title={t('about.privacy.title')} />}>
@@ -67,7 +66,7 @@ export function PrivacyScreen(): ReactElement {
           <Button
             label={t('about.privacy.openSettings')}
             variant="secondary"
-            onPress={() => runInBackground('openSettings', system.openSettings())}
+            onPress={openSettings}
           />
         </Section>
         <Section title={t('about.privacy.connectionsTitle')}>

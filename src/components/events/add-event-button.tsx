@@ -9,12 +9,14 @@ import type { CalendarEvent } from '@/domain/calendar/calendar-event';
 import { buildEventDraft } from '@/domain/event-draft';
 import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useEventText } from '@/hooks/use-event-text';
+import { useOpenSettings } from '@/hooks/use-open-settings';
 import { usePendingAction } from '@/hooks/use-pending-action';
-import { logError, runInBackground } from '@/lib/logger';
+import { logError } from '@/lib/logger';
 
 export function AddEventButton({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation();
-  const { calendar, system } = useAdapters();
+  const { calendar } = useAdapters();
+  const openSettings = useOpenSettings();
   const { formatTitle } = useEventText();
   const showToast = useAppStore('toasts', (state) => state.showToast);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -49,7 +51,7 @@ export function AddEventButton({ event }: { event: CalendarEvent }): ReactElemen
           {
             label: t('common.openSettings'),
             variant: 'primary',
-            onPress: () => runInBackground('openSettings', system.openSettings()),
+            onPress: openSettings,
           },
         ]}
         onClose={() => setIsSheetOpen(false)}

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-
-import { useExternalLinks } from './use-external-links';
+import { useOpenExternally } from '@/hooks/use-open-externally';
 
 const LOGO_STYLE = { width: 88, height: 23 };
 const LINKS = [
@@ -19,7 +18,7 @@ const LINKS = [
 /** The logo and the links that Mapbox's terms require on top of its tiles. */
 export function MapboxAttribution(): ReactElement {
   const { t } = useTranslation();
-  const { openWebsite } = useExternalLinks();
+  const openWebsite = useOpenExternally(t('offices.noBrowser'));
 
   return (
     <>

@@ -15,14 +15,14 @@ import { mergeClassNames } from '@/lib/class-names';
 
 import { CallButton } from './call-button';
 import type { OfficeRowProps } from './office-row';
-import { useExternalLinks } from './use-external-links';
 import { useResultText } from './use-office-text';
+import { useOpenDirections } from './use-open-directions';
 
 type OfficeCardProps = OfficeRowProps & { onCall: (phoneNumber: string) => void };
 
 export function OfficeCard({ result, isSelected, onOpen, onCall }: OfficeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { openDirections } = useExternalLinks();
+  const openDirections = useOpenDirections();
   const { localityText, distanceText, accessibleName } = useResultText(result);
   const { office, isNearest } = result;
   const summary = office.services.join(' · ') || localityText;

@@ -9,15 +9,16 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Office } from '@/domain/content/item-schemas';
+import { getDisplayHost } from '@/domain/url-policy';
+import { useOpenExternally } from '@/hooks/use-open-externally';
 
-import { useExternalLinks } from './use-external-links';
 import { useFamilyLinePhone } from './use-family-line-phone';
 
 type OfficeContactSectionProps = { office: Office; onCall: (phoneNumber: string) => void };
 
 export function OfficeContactSection({ office, onCall }: OfficeContactSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { openWebsite } = useExternalLinks();
+  const openWebsite = useOpenExternally(t('offices.noBrowser'));
   const familyLinePhone = useFamilyLinePhone();
   const { phone, website } = office;
   const phoneNumber = phone ?? familyLinePhone;
@@ -37,7 +38,7 @@ export function OfficeContactSection({ office, onCall }: OfficeContactSectionPro
         {website ? (
           <ListRow
             title={t('offices.detail.website')}
-            subtitle={new URL(website).hostname}
+            subtitle={getDisplayHost(website)}
             leading={<IconTile icon={Globe} />}
             onPress={() => openWebsite(website)}
           />

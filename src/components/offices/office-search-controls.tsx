@@ -11,9 +11,8 @@ import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextInput } from '@/components/ui/text-input';
 import { toErrorKey } from '@/domain/validation';
-import { useAdapters } from '@/hooks/use-application';
 import { useIsTextLarge } from '@/hooks/use-environment';
-import { runInBackground } from '@/lib/logger';
+import { useOpenSettings } from '@/hooks/use-open-settings';
 import type { PositionFailure } from '@/services/location/position.service';
 
 import { AnnouncedBanner } from './announced-banner';
@@ -21,11 +20,11 @@ import type { OfficeSearchState } from './use-office-search';
 
 function PositionFailureBanner({ failure }: { failure: PositionFailure }): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openSettings = useOpenSettings();
   const isBlocked = failure === 'blocked';
   const settingsAction = {
     label: t('offices.location.openSettings'),
-    onPress: () => runInBackground('openSettings', system.openSettings()),
+    onPress: openSettings,
   };
 
   return (

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import type { Office } from '@/domain/content/item-schemas';
 import { formatStreetAddress } from '@/domain/offices/directions';
 
-import { useExternalLinks } from './use-external-links';
+import { useOpenDirections } from './use-open-directions';
 
 type SelectableRowProps = { icon: LucideIcon; title: string; text: string };
 
@@ -29,7 +29,7 @@ function SelectableRow({ icon, title, text }: SelectableRowProps): ReactElement 
 
 export function OfficeVisitSection({ office }: { office: Office }): ReactElement {
   const { t } = useTranslation();
-  const { openDirections } = useExternalLinks();
+  const openDirections = useOpenDirections();
   const address = formatStreetAddress(office);
   const addressLines = [address, office.postalCode].filter(Boolean);
   const isSearchedByName = !address && office.isLocationApproximate;

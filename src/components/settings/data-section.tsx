@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,7 +17,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useApplication } from '@/hooks/use-application';
+import { useApplication, useAppStore } from '@/hooks/use-application';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import { logError } from '@/lib/logger';
 import { eraseUserData } from '@/services/erasure/erasure.service';
@@ -24,21 +25,33 @@ import { eraseUserData } from '@/services/erasure/erasure.service';
 export function DataSection(): ReactElement {
   const { t, i18n } = useTranslation();
   const application = useApplication();
+  const navigation = useNavigation();
+  const showToast = useAppStore('toasts', (state) => state.showToast);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  function reportFailure(): void {
+    setHasFailed(true);
+    // A deep link or a reminder can open another screen over the banner.
+    if (navigation.isFocused())
+      application.adapters.system.announceMessage(t('settings.erase.failed'));
+    else showToast(t('settings.erase.failed'));
+  }
 
   const { isPending, startAction } = usePendingAction(async () => {
     setHasFailed(false);
     try {
       await eraseUserData(application);
       // `t` is bound to the language preference that has just been erased.
-      application.stores.toasts.getState().showToast(i18n.t('settings.erase.succeeded'));
+      showToast(i18n.t('settings.erase.succeeded'));
     } catch (error) {
       logError('Erasure failed', error);
-      setHasFailed(true);
-      application.adapters.system.announceMessage(t('settings.erase.failed'));
+      reportFailure();
     }
   });
+
+  // The route guard that opens onboarding is not a navigation action, so this does not block it.
+  usePreventRemove(isPending, () => showToast(t('settings.erase.inProgress')));
 
   return (
     <Section title={t('settings.data.title')}>

@@ -12,9 +12,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { getOccurrence, toReminderTime } from '@/domain/reminder-time';
-import { useAdapters } from '@/hooks/use-application';
 import { useToday } from '@/hooks/use-environment';
-import { runInBackground } from '@/lib/logger';
+import { useOpenSettings } from '@/hooks/use-open-settings';
 
 import { SwitchRow } from './switch-row';
 import { usePreference } from './use-preference';
@@ -22,7 +21,7 @@ import { useReminderToggle } from './use-reminder-toggle';
 
 export function ReminderSection(): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openSettings = useOpenSettings();
   const today = useToday();
   const { isOn, isBlocked, toggleReminders } = useReminderToggle();
   const [reminderTime, setReminderTime] = usePreference('reminderTime');
@@ -40,11 +39,7 @@ export function ReminderSection(): ReactElement {
         {isBlocked && (
           <View className="gap-2 p-3.5">
             <Banner icon={BellOff} message={t('settings.reminders.denied')} />
-            <Button
-              label={t('common.openSettings')}
-              variant="secondary"
-              onPress={() => runInBackground('openSettings', system.openSettings())}
-            />
+            <Button label={t('common.openSettings')} variant="secondary" onPress={openSettings} />
           </View>
         )}
         <View className="flex-row flex-wrap items-center justify-between gap-2 px-3.5 py-2.5">

@@ -1,6 +1,7 @@
 import { resumeDevice } from '@dev/fakes/simulated-device';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   changeDevice,
   launchApp,
   pickTime,
@@ -10,6 +11,7 @@ import {
 } from '@tests/support/app-driver';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
 import { listActivities, type TestPhoneOptions } from '@tests/support/test-phone';
+import { router } from 'expo-router';
 
 const launchSettings = (options?: TestPhoneOptions) => launchApp({ url: '/settings', ...options });
 const toggleReminders = () => tapControl(/^Notifications/, 'switch');
@@ -138,5 +140,64 @@ describe('a content refresh', () => {
     await tapControl(/^Refresh content/);
 
     expect(phone.adapters.httpClient.requestedUrls).toEqual([]);
+  });
+});
+
+test('a failure to open the system settings is reported', async () => {
+  const { adapters } = await launchSettings({ device: { notificationPermission: 'denied' } });
+  jest.spyOn(adapters.system, 'openSettings').mockRejectedValue(new Error('Injected failure'));
+  await toggleReminders();
+
+  await tapControl('Open settings');
+
+  expect(screen.getByText('Couldn’t open your phone’s settings')).toBeVisible();
+});
+
+describe('an erasure in progress', () => {
+  const ERASURE_DURATION_MS = 1000;
+
+  async function startErasure(clearCache = () => Promise.resolve()) {
+    const { adapters } = await launchSettings();
+    jest.spyOn(adapters.officeMap, 'clearCache').mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, ERASURE_DURATION_MS));
+      return clearCache();
+    });
+    await tapControl('Erase all my data');
+    await tapControl('Erase everything');
+  }
+
+  test('blocks Back', async () => {
+    await startErasure();
+
+    await tapControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+
+  test('ends on onboarding after a blocked Back', async () => {
+    await startErasure();
+    await tapControl('Back');
+
+    await advanceTime(ERASURE_DURATION_MS);
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
+  });
+
+  test('unblocks Back when it fails', async () => {
+    await startErasure(() => Promise.reject(new Error('Injected failure')));
+    await advanceTime(ERASURE_DURATION_MS);
+
+    await tapControl('Back');
+
+    expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
+  });
+
+  test('reports its failure on a screen that a deep link opened', async () => {
+    await startErasure(() => Promise.reject(new Error('Injected failure')));
+    await act(async () => router.navigate('/help'));
+
+    await advanceTime(ERASURE_DURATION_MS);
+
+    expect(screen.getByText('Couldn’t erase everything – try again')).toBeVisible();
   });
 });

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  cannotOpenPhoneSettings: 'Couldn’t open your phone’s settings',
   reminders: {
     title: 'Reminders',
     toggle: 'Notifications',
@@ -36,6 +37,7 @@ export const settings = {
       'Your dates, photo, checklists, parcel log, bookmarks, drafts, downloads and settings will be removed from this phone. This can’t be undone.',
     calendar: 'Events added to your calendar will stay there.',
     confirm: 'Erase everything',
+    inProgress: 'Erasing your data – one moment',
     succeeded: 'Your data has been erased',
     failed: 'Couldn’t erase everything – try again',
   },

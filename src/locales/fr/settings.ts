@@ -2,6 +2,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   title: 'Réglages',
+  cannotOpenPhoneSettings: 'Impossible d’ouvrir les réglages du téléphone',
   reminders: {
     title: 'Rappels',
     toggle: 'Notifications',
@@ -38,6 +39,7 @@ export const settings: typeof english = {
       'Vos dates, photo, listes, colis, favoris, brouillons, téléchargements et réglages seront supprimés de ce téléphone. Cette action est irréversible.',
     calendar: 'Les activités ajoutées à votre calendrier y resteront.',
     confirm: 'Tout effacer',
+    inProgress: 'Effacement en cours – un instant',
     succeeded: 'Vos données ont été effacées',
     failed: 'Effacement incomplet – réessayez',
   },

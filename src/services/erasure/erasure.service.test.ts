@@ -4,17 +4,18 @@ import { buildFeed, buildTip } from '@tests/support/build-feed';
 import { createTestPhone, startApplication } from '@tests/support/test-phone';
 
 import { createCalendarRepository } from '@/services/db/repositories/calendar.repository';
+import { startReminderSync } from '@/services/reminders/reminder-sync.service';
 
 import { eraseUserData } from './erasure.service';
 
 const PDF = { id: 'guide', title: 'Guide', url: 'https://centre.example/guide.pdf' };
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+
 async function createFixture() {
   const phone = await createTestPhone({
     recordScale: 1,
     feed: buildFeed({ tips: [buildTip()] }),
-    // An undo then has no timeout.
-    device: { isScreenReaderEnabled: true },
   });
   const application = await startApplication(phone);
   return { ...phone, phone, application, stores: application.stores };
@@ -126,6 +127,49 @@ test('unregisters from notifications', async () => {
   await eraseUserData(application);
 
   expect(adapters.pushService.calls).toEqual(['unregister']);
+});
+
+test('discards an undo created during the erasure', async () => {
+  const { application, stores } = await createFixture();
+
+  const erasure = eraseUserData(application);
+  stores.toasts.getState().showToast('Checklist deleted', jest.fn());
+  await erasure;
+
+  expect(stores.toasts.getState().toasts).toEqual([]);
+});
+
+test('clears the web view cookies', async () => {
+  const { application, adapters } = await createFixture();
+  const clearAndroidCookies = jest.spyOn(adapters, 'clearAndroidCookies');
+
+  await eraseUserData(application);
+
+  expect(clearAndroidCookies).toHaveBeenCalledTimes(1);
+});
+
+test('schedules no reminder', async () => {
+  const { application, adapters, stores } = await createFixture();
+  await stores.profile.getState().updatePreferences({ pushEnabled: true });
+  startReminderSync(application);
+  await flushPromises();
+  adapters.pushService.calls = [];
+
+  await eraseUserData(application);
+  await flushPromises();
+
+  expect(adapters.pushService.calls).not.toContain('scheduleReminder');
+});
+
+test('completes when the write of pushEnabled fails', async () => {
+  const { application, stores, database } = await createFixture();
+  jest
+    .spyOn(stores.profile.getState(), 'updatePreferences')
+    .mockRejectedValueOnce(new Error('Injected failure'));
+
+  await eraseUserData(application);
+
+  expect(await database.getRows('SELECT * FROM device_profile')).toEqual([]);
 });
 
 describe('after a failure outside the database', () => {

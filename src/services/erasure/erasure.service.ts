@@ -1,6 +1,13 @@
 import { loadStores } from '@/bootstrap/create-stores';
+import { logError } from '@/lib/logger';
 import { createErasureRepository } from '@/services/db/repositories/erasure.repository';
-import type { Application } from '@/types/application';
+import type { Application, Stores } from '@/types/application';
+
+/** A pending undo holds a deleted record and would write it back. */
+function dismissAllToasts(stores: Stores): void {
+  const { toasts, dismissToast } = stores.toasts.getState();
+  for (const { id } of toasts) dismissToast(id);
+}
 
 /**
  * Removes everything that the user created. Every step is idempotent, and the profile goes last:
@@ -9,9 +16,12 @@ import type { Application } from '@/types/application';
 export async function eraseUserData({ adapters, database, stores }: Application): Promise<void> {
   const repository = createErasureRepository(database);
 
-  // A pending undo holds a deleted record and would write it back.
-  const { toasts, dismissToast } = stores.toasts.getState();
-  for (const { id } of toasts) dismissToast(id);
+  dismissAllToasts(stores);
+  // While `pushEnabled` is true, reloading the stores schedules the reminders again.
+  await stores.profile
+    .getState()
+    .updatePreferences({ pushEnabled: false })
+    .catch((error: unknown) => logError('Setting pushEnabled to false failed', error));
 
   try {
     // A failure outside the database must not prevent the erasure of the records.
@@ -22,12 +32,15 @@ export async function eraseUserData({ adapters, database, stores }: Application)
       adapters.pushService.unregister(),
     ]);
     await repository.eraseAllExceptProfile();
+    adapters.clearAndroidCookies();
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
   } finally {
+    dismissAllToasts(stores);
     await loadStores(stores);
   }
 
   await repository.eraseAll();
   await loadStores(stores);
+  dismissAllToasts(stores);
 }

@@ -4,9 +4,13 @@ import { resumeDevice } from '@dev/fakes/simulated-device';
 import { buildFeed, buildTip, FEED_URL } from '@tests/support/build-feed';
 import { createTestPhone, startApplication } from '@tests/support/test-phone';
 
+import type { Preferences } from '@/domain/preferences';
+
 import { startReminderSync } from './reminder-sync.service';
 
 const TIP_MESSAGE = 'A tip is waiting when you have a moment.';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
 
 /** Starts on 2025-04-01 in Mid-deployment, with one unread tip and a return on 2025-06-27. */
 async function startSync({ pushEnabled = true, tips = [buildTip()] } = {}) {
@@ -133,6 +137,43 @@ test('retries a failed schedule on the next change', async () => {
   await flushPromises();
 
   expect(pushService.dailyReminder).toMatchObject({ time: '07:30' });
+});
+
+describe('a scheduling failure', () => {
+  async function startFailingSync() {
+    const { pushService, profile, toasts } = await startSync({ pushEnabled: false });
+    jest.spyOn(pushService, 'scheduleReminder').mockRejectedValue(new Error('Injected failure'));
+    const showToast = jest.spyOn(toasts.getState(), 'showToast');
+    async function updatePreferences(changes: Partial<Preferences>) {
+      await profile.getState().updatePreferences(changes);
+      await flushPromises();
+    }
+    await updatePreferences({ pushEnabled: true });
+    return { showToast, updatePreferences };
+  }
+
+  test('is reported', async () => {
+    const { showToast } = await startFailingSync();
+
+    expect(showToast).toHaveBeenCalledWith(expect.stringMatching(/^Couldn’t set your reminders/));
+  });
+
+  test('is not reported again by a retry', async () => {
+    const { showToast, updatePreferences } = await startFailingSync();
+
+    await updatePreferences({ appearance: 'dark' });
+
+    expect(showToast).toHaveBeenCalledTimes(1);
+  });
+
+  test('is reported again after reminders are turned off and on', async () => {
+    const { showToast, updatePreferences } = await startFailingSync();
+
+    await updatePreferences({ pushEnabled: false });
+    await updatePreferences({ pushEnabled: true });
+
+    expect(showToast).toHaveBeenCalledTimes(2);
+  });
 });
 
 test('ignores changes after it is stopped', async () => {

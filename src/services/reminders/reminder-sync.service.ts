@@ -38,9 +38,17 @@ async function applyPlan(
 
 /** Keeps the phone's reminders consistent with the stores. Returns the function that stops it. */
 export function startReminderSync(application: Application): () => void {
-  const { profile, deployment, content, tips, checklists } = application.stores;
+  const { profile, deployment, content, tips, checklists, toasts } = application.stores;
   const mutex = new Mutex();
   let appliedPlanKey: string | null = null;
+  let isFailureReported = false;
+
+  /** Every store change retries, so only the first of consecutive failures is shown. */
+  function reportFailure(): void {
+    if (isFailureReported) return;
+    isFailureReported = true;
+    toasts.getState().showToast(application.i18n.t('reminders.schedulingFailed'));
+  }
 
   async function syncReminders(isForced: boolean): Promise<void> {
     const plan = buildCurrentPlan(application);
@@ -49,8 +57,14 @@ export function startReminderSync(application: Application): () => void {
     if (planKey === appliedPlanKey && !isForced) return;
     // A failure leaves a partial schedule, which matches no plan.
     appliedPlanKey = null;
-    await applyPlan(application, plan);
+    try {
+      await applyPlan(application, plan);
+    } catch (error) {
+      if (plan) reportFailure();
+      throw error;
+    }
     appliedPlanKey = planKey;
+    isFailureReported = false;
   }
 
   function requestSync({ isForced }: { isForced: boolean }): void {
