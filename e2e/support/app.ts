@@ -30,7 +30,13 @@ export async function launchApp(
   // Against `npm run dev`, Fast Refresh would reload the page when a file is saved.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
 
-  await page.goto(url);
+  // The feeds move rows when they arrive, which would make an early tap miss.
+  const canFetchFeeds =
+    device.connectionType !== 'offline' && !device.serverScenario && !device.isStorageFull;
+  await Promise.all([
+    canFetchFeeds && page.waitForResponse('**/*.ics', { timeout: 0 }),
+    page.goto(url),
+  ]);
   await page.getByRole('main').getByRole('button').first().waitFor();
 }
 

@@ -34,13 +34,15 @@ export type Formatters = {
 
 // Constructing an Intl formatter takes milliseconds on Hermes, so each is created once, on first use.
 function createFormatters(locale: string): Formatters {
-  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const dateFormats: Record<string, Intl.DateTimeFormat> = {};
   const numberFormats: Partial<Record<NumberStyle, Intl.NumberFormat>> = {};
   return {
     locale,
     formatDate(date, style) {
-      dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
-      const text = dateFormats[style].format(date);
+      // A format keeps the time zone of its creation, which changes when the user travels.
+      const key = `${style} ${date.getTimezoneOffset()}`;
+      dateFormats[key] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
+      const text = dateFormats[key].format(date);
       // French writes the first day of a month as an ordinal, which Intl does not.
       return locale === 'fr-CA' && 'day' in DATE_STYLES[style]
         ? text.replace(/\b1(?=\s)/, '1er')

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, tapControl } from '@tests/support/app-driver';
+import { selectTab, launchApp, tapControl } from '@tests/support/app-driver';
 import { buildFeed, buildTip } from '@tests/support/build-feed';
 
 const feed = buildFeed({
@@ -23,7 +23,7 @@ test('the mark disappears once every tip of the stage has been opened', async ()
   await tapControl('Back');
   await tapControl(/^Children and time/);
   await tapControl('Back');
-  await tapControl('Home', 'tab');
+  await selectTab('Home');
 
   expect(screen.getByLabelText('Tips')).toBeVisible();
 });

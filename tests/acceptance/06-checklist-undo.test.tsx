@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  selectTab,
   advanceTime,
   changeDevice,
   launchApp,
@@ -37,11 +38,11 @@ test('each deletion has its own 5 s, across tab changes', async () => {
   await swipeRow('Before Sam leaves');
   await advanceTime(3000);
   await swipeRow(NAME);
-  await tapControl('Tips', 'tab');
+  await selectTab('Tips');
 
   await advanceTime(2000);
   await tapControl('Undo');
-  await tapControl('Checklists', 'tab');
+  await selectTab('Checklists');
 
   expect(screen.getByLabelText(ROW_LABEL)).toBeVisible();
   expect(screen.queryByText('Before Sam leaves')).toBeNull();

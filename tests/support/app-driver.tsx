@@ -1,5 +1,5 @@
 import { type DeviceSettings, resumeDevice } from '@dev/fakes/simulated-device';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { within, act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ApplicationProvider } from '@/bootstrap/application-provider';
@@ -57,6 +57,10 @@ export async function sendEvent(element, eventName: string, ...eventArguments) {
 
 export async function tapControl(name: string | RegExp, role = 'button') {
   await sendEvent(screen.getByRole(role, { name }), 'press');
+}
+
+export async function selectTab(name: string) {
+  await sendEvent(within(screen.getByTestId('tab-bar')).getByText(name), 'press');
 }
 
 export async function typeText(label: string, text: string) {

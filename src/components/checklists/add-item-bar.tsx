@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 
+import { UnsavedChangesGuard } from '@/components/layout/unsaved-changes-guard';
 import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextInput } from '@/components/ui/text-input';
@@ -11,12 +12,19 @@ import { toErrorKey } from '@/domain/validation';
 
 type AddItemBarProps = {
   autoFocus: boolean;
+  /** Whether leaving the screen with a draft asks first. */
+  isDraftGuarded: boolean;
   /** Resolves to whether `texts` were saved. */
   onAdd: (texts: string[]) => Promise<boolean>;
   onBlur: () => void;
 };
 
-export function AddItemBar({ autoFocus, onAdd, onBlur }: AddItemBarProps): ReactElement {
+export function AddItemBar({
+  autoFocus,
+  isDraftGuarded,
+  onAdd,
+  onBlur,
+}: AddItemBarProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
   const [draft, setDraft] = useState('');
@@ -77,6 +85,7 @@ export function AddItemBar({ autoFocus, onAdd, onBlur }: AddItemBarProps): React
           }}
         />
       </View>
+      <UnsavedChangesGuard isActive={isDraftGuarded && draft.trim() !== ''} />
     </>
   );
 }

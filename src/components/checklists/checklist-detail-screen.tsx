@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
+import { KeyboardSpacer } from '@/components/layout/keyboard-spacer';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
 import { PAGE_PADDING } from '@/components/layout/scroll-body';
@@ -17,7 +18,7 @@ import { AddItemBar } from './add-item-bar';
 import { ChecklistMenu } from './checklist-menu';
 import { ChecklistSummary } from './checklist-summary';
 import { ItemList } from './item-list';
-import { KeyboardSpacer } from './keyboard-spacer';
+import { useOpenChecklistDeletion } from './use-open-checklist-deletion';
 import { useRowLimit } from './use-row-limit';
 
 // The last row can scroll clear of a toast.
@@ -40,6 +41,7 @@ export function ChecklistDetailScreen({
       (state) => findChecklist(state.checklists, checklistId)?.items.map(({ id }) => id) ?? [],
     ),
   );
+  const { isDeleting, startDeletion } = useOpenChecklistDeletion(checklistId);
   const [isInitiallyEmpty] = useState(itemIds.length === 0);
   const rowLimit = useRowLimit(itemIds.length);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -65,10 +67,17 @@ export function ChecklistDetailScreen({
     <Screen
       header={
         <StackHeader>
-          <ChecklistMenu checklistId={checklistId} name={name} />
+          <ChecklistMenu checklistId={checklistId} name={name} onDelete={startDeletion} />
         </StackHeader>
       }
-      footer={<AddItemBar autoFocus={isInitiallyEmpty} onAdd={handleAdd} onBlur={stopAutoScroll} />}
+      footer={
+        <AddItemBar
+          autoFocus={isInitiallyEmpty}
+          isDraftGuarded={!isDeleting}
+          onAdd={handleAdd}
+          onBlur={stopAutoScroll}
+        />
+      }
     >
       <Animated.ScrollView
         ref={scrollRef}

@@ -9,25 +9,16 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppStore } from '@/hooks/use-application';
 import { useWrite } from '@/hooks/use-write';
-import { navigateToRecord, navigateBack } from '@/lib/navigation';
+import { navigateToRecord } from '@/lib/navigation';
 
-import { useUndoableDeletions } from './use-undoable-deletions';
+type ChecklistMenuProps = { checklistId: string; name: string; onDelete: () => void };
 
-type ChecklistMenuProps = { checklistId: string; name: string };
-
-export function ChecklistMenu({ checklistId, name }: ChecklistMenuProps): ReactElement {
+export function ChecklistMenu({ checklistId, name, onDelete }: ChecklistMenuProps): ReactElement {
   const { t } = useTranslation();
   const awaitWrite = useWrite();
   const uncheckAllItems = useAppStore('checklists', (state) => state.uncheckAllItems);
-  const { deleteChecklist } = useUndoableDeletions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
-
-  function handleDelete(): void {
-    // Navigation comes first, or the route would show "not found" until the screen had closed.
-    navigateBack();
-    void awaitWrite(deleteChecklist(checklistId));
-  }
 
   return (
     <>
@@ -54,7 +45,7 @@ export function ChecklistMenu({ checklistId, name }: ChecklistMenuProps): ReactE
             label: t('checklists.delete'),
             icon: Trash2,
             variant: 'destructive',
-            onPress: handleDelete,
+            onPress: onDelete,
           },
         ]}
         onClose={() => setIsMenuOpen(false)}

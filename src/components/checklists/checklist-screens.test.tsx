@@ -97,13 +97,40 @@ describe('adding items', () => {
   });
 });
 
+describe('with an item typed and not added', () => {
+  beforeEach(async () => {
+    await launchChecklist();
+    await typeText('Add an item', 'Butter');
+  });
+
+  test('leaving asks first', async () => {
+    await tapControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('deleting the checklist returns to the tab', async () => {
+    await tapControl('More actions');
+    await tapControl('Delete checklist');
+
+    expect(screen.getByTestId('tab-bar')).toBeVisible();
+  });
+});
+
 describe('checking items', () => {
-  test('a check plays a haptic and updates the summary', async () => {
+  test('a check plays a haptic', async () => {
     const { phone } = await launchChecklist();
 
     await tapControl('Eggs', 'checkbox');
 
     expect(listActivities(phone, 'playHaptic')).toHaveLength(1);
+  });
+
+  test('a check updates the summary', async () => {
+    await launchChecklist();
+
+    await tapControl('Eggs', 'checkbox');
+
     expect(screen.getByText('1 of 3 done')).toBeVisible();
   });
 

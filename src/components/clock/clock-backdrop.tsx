@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { NightScene } from '@/components/ui/night-scene';
 import { useAdapters, useAppStore } from '@/hooks/use-application';
+import { useIsTextLarge } from '@/hooks/use-environment';
 
 /** The card behind the clock: the user's photo under a scrim, or else the night scene. */
 export function ClockBackdrop({ children }: { children: ReactNode }): ReactElement {
   const { photos } = useAdapters();
+  const isTextLarge = useIsTextLarge();
   const photoFileName = useAppStore('deployment', (state) => state.deployment?.photoFileName);
 
   return (
@@ -20,11 +22,12 @@ export function ClockBackdrop({ children }: { children: ReactNode }): ReactEleme
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />
-          <View className="flex-1 bg-scrim" />
         </View>
       ) : (
         <NightScene />
       )}
+      {/* Large text reaches the lit house of the night scene. */}
+      {(Boolean(photoFileName) || isTextLarge) && <View className="absolute inset-0 bg-scrim" />}
       {children}
     </View>
   );

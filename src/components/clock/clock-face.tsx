@@ -7,7 +7,7 @@ import { mergeClassNames } from '@/lib/class-names';
 import type { ClockFigure, ReadingText } from './use-reading-text';
 
 function getDigitClassName(figures: ClockFigure[]): string {
-  if (figures.length === 3) return 'text-[48px] leading-[56px]';
+  if (figures.length === 3) return 'text-[44px] leading-[52px]';
   const isShortNumber = figures.length === 1 && figures.every(({ value }) => value.length <= 3);
   return isShortNumber ? 'text-[88px] leading-[88px]' : 'text-[60px] leading-[68px]';
 }
@@ -30,21 +30,32 @@ export function ClockFace({ figures, summary, seconds }: ClockFaceProps): ReactE
     <View
       className={mergeClassNames(
         'flex-row flex-wrap',
-        figures.length === 2 ? 'gap-x-7' : 'gap-x-3.5',
+        figures.length === 2 ? 'gap-x-7' : 'gap-x-3',
       )}
     >
-      {figures.map(({ value, unit }) => (
+      {figures.map(({ value, unit }, index) => (
         <View key={unit} className="shrink">
-          {/* The digits are already far larger than any system text size. */}
-          <Text
-            allowFontScaling={false}
-            className={mergeClassNames(
-              'font-extrabold tracking-tight text-night-foreground tabular-nums',
-              getDigitClassName(figures),
+          <View className="flex-row items-baseline gap-1">
+            {/* The digits are already far larger than any system text size. */}
+            <Text
+              allowFontScaling={false}
+              className={mergeClassNames(
+                'font-extrabold tracking-tight text-night-foreground tabular-nums',
+                getDigitClassName(figures),
+              )}
+            >
+              {value}
+            </Text>
+            {seconds !== null && index === figures.length - 1 && (
+              <Text
+                aria-hidden
+                allowFontScaling={false}
+                className="font-bold text-[16px] text-night-muted tabular-nums"
+              >
+                {String(seconds).padStart(2, '0')}
+              </Text>
             )}
-          >
-            {value}
-          </Text>
+          </View>
           <Text
             variant={figures.length === 1 ? 'title' : 'label'}
             className="font-semibold text-night-foreground"
@@ -53,15 +64,6 @@ export function ClockFace({ figures, summary, seconds }: ClockFaceProps): ReactE
           </Text>
         </View>
       ))}
-      {seconds !== null && (
-        <Text
-          aria-hidden
-          allowFontScaling={false}
-          className="-ml-2 pt-6 font-bold text-[18px] text-night-muted tabular-nums"
-        >
-          {String(seconds).padStart(2, '0')}
-        </Text>
-      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  selectTab,
   advanceTime,
   changeDevice,
   launchApp,
@@ -120,7 +121,7 @@ describe('a tick', () => {
 
   test('does not come while another tab is visible', async () => {
     const phone = await launchApp({ deployment: { clockMode: 'dhm' } });
-    await tapControl('Tips', 'tab');
+    await selectTab('Tips');
     const getNow = jest.spyOn(phone.adapters.system, 'getNow');
 
     await advanceTime(5000);

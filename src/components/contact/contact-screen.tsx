@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/layout/form-screen';
-import { Banner } from '@/components/ui/banner';
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { TextField } from '@/components/ui/text-field';
 import { getMessageLength, MAX_MESSAGE_LENGTH } from '@/domain/contact-form';
 import { buildContactMail } from '@/domain/contact-mail';
@@ -63,7 +63,7 @@ export function ContactScreen(): ReactElement {
         className="max-h-60 min-h-40"
       />
       {hasSaveFailed && (
-        <Banner
+        <AnnouncedBanner
           icon={CircleAlert}
           tone="destructive"
           message={t('contact.draft.saveFailed')}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { CONTACT_TOPICS, type ContactDraft } from '@/domain/contact-form';
@@ -22,7 +22,7 @@ export function TopicField({ control }: { control: Control<ContactDraft> }): Rea
         onChange={field.onChange}
       />
       {field.value === 'help' && (
-        <Banner
+        <AnnouncedBanner
           icon={TriangleAlert}
           message={t('contact.emergencyNotice')}
           action={{ label: t('help.title'), onPress: () => router.navigate('/help') }}

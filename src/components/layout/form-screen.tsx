@@ -1,19 +1,16 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 
 import { Screen } from './screen';
 import { StackHeader } from './screen-header';
 import { ScrollBody } from './scroll-body';
+import { UnsavedChangesGuard } from './unsaved-changes-guard';
 
 type FormScreenProps = {
   title: string;
   submitLabel?: string;
-  /** While true, leaving by any route asks for confirmation. */
   hasUnsavedChanges: boolean;
   onSubmit: () => Promise<unknown>;
   children: ReactNode;
@@ -27,10 +24,6 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <Screen
@@ -38,20 +31,7 @@ export function FormScreen({
       footer={<Button label={submitLabel ?? t('common.save')} onPress={() => void onSubmit()} />}
     >
       <ScrollBody>{children}</ScrollBody>
-      <ActionSheet
-        isOpen={blockedAction !== null}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        actions={[
-          {
-            label: t('common.discard.confirm'),
-            variant: 'destructive',
-            onPress: () => blockedAction && navigation.dispatch(blockedAction),
-          },
-        ]}
-        cancelLabel={t('common.discard.cancel')}
-        onClose={() => setBlockedAction(null)}
-      />
+      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -7,17 +7,11 @@ import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useIsOffline } from '@/hooks/use-environment';
 import { usePendingAction } from '@/hooks/use-pending-action';
 
-/** Appears above feed content while the phone is offline or the last refresh has failed. */
-export function SavedContentBanner(): ReactElement | null {
+export function SavedContentNotice({ onRetry }: { onRetry: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const { feedUrl } = useAdapters();
-  const isOffline = useIsOffline();
-  const hasRefreshFailed = useAppStore('content', (state) => state.hasRefreshFailed);
-  const { isPending, startAction } = usePendingAction(
-    useAppStore('content', (state) => state.refreshContent),
-  );
+  const { isPending, startAction } = usePendingAction(onRetry);
 
-  if (!isOffline && !hasRefreshFailed) return null;
   return (
     <Banner
       icon={CloudOff}
@@ -25,4 +19,13 @@ export function SavedContentBanner(): ReactElement | null {
       action={feedUrl ? { label: t('common.retry'), onPress: startAction, isPending } : undefined}
     />
   );
+}
+
+/** Appears above feed content while the phone is offline or the last refresh has failed. */
+export function SavedContentBanner(): ReactElement | null {
+  const isOffline = useIsOffline();
+  const hasRefreshFailed = useAppStore('content', (state) => state.hasRefreshFailed);
+  const refreshContent = useAppStore('content', (state) => state.refreshContent);
+
+  return isOffline || hasRefreshFailed ? <SavedContentNotice onRetry={refreshContent} /> : null;
 }

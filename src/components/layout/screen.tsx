@@ -1,4 +1,5 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastList } from '@/components/ui/toast-list';
-import { useAppStore } from '@/hooks/use-application';
+import { useClockTick } from '@/hooks/use-clock-tick';
+
+// Midnight falls on a quarter hour of UTC in every time zone, so "today" changes on time.
+const DATE_TICK_INTERVAL_MS = 15 * millisecondsInMinute;
 
 const TOAST_CONTAINER_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0 } as const;
 
@@ -24,7 +28,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const keyboardOffset = { opened: insets.bottom };
 
-  useFocusEffect(useAppStore('environment', (state) => state.refreshEnvironment));
+  useClockTick(DATE_TICK_INTERVAL_MS);
 
   return (
     <View

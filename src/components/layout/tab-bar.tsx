@@ -5,7 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -19,6 +19,9 @@ const TABS = [
   { routeName: 'more', icon: Ellipsis, labelKey: 'common.tabs.more' },
 ] as const;
 
+// React Native maps `tab` to no VoiceOver trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 const MAX_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -26,6 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
+      testID="tab-bar"
       role="tablist"
       className="flex-row border-t border-border bg-card"
       style={{ paddingBottom: insets.bottom }}
@@ -35,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             className="flex-1 items-center gap-0.5 pt-2 pb-1.5"
             onPress={() => navigation.navigate(routeName)}

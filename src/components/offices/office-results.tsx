@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
@@ -11,7 +12,6 @@ import type { OfficeResult, OfficeSearch } from '@/domain/offices/office-search'
 import { useIsOffline } from '@/hooks/use-environment';
 import { navigateToRecord } from '@/lib/navigation';
 
-import { AnnouncedBanner } from './announced-banner';
 import { CallButton } from './call-button';
 import { OfficeCard } from './office-card';
 import { OfficeMap } from './office-map';

@@ -6,6 +6,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,7 +16,6 @@ import { useIsTextLarge } from '@/hooks/use-environment';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import type { PositionFailure } from '@/services/location/position.service';
 
-import { AnnouncedBanner } from './announced-banner';
 import type { OfficeSearchState } from './use-office-search';
 
 function PositionFailureBanner({ failure }: { failure: PositionFailure }): ReactElement {

@@ -18,7 +18,7 @@ export function DatesScreen({ role }: { role: Role }): ReactElement {
   const awaitWrite = useWrite();
   const saveDeployment = useAppStore('deployment', (state) => state.saveDeployment);
   const updatePreferences = useAppStore('profile', (state) => state.updatePreferences);
-  const { control, handleSubmit } = useDeploymentForm(null, role);
+  const { control, formState, handleSubmit } = useDeploymentForm(null, role);
 
   async function finishOnboarding(values: DeploymentFormValues): Promise<void> {
     await saveDeployment(values);
@@ -30,6 +30,8 @@ export function DatesScreen({ role }: { role: Role }): ReactElement {
   return (
     <OnboardingStep
       stepNumber={2}
+      // Skip would discard a picked date.
+      canSkip={!formState.isDirty}
       title={t('onboarding.dates.title')}
       description={t('onboarding.dates.description')}
       footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}

@@ -16,6 +16,7 @@ type OnboardingStepProps = {
   stepNumber: number;
   title: string;
   description: string;
+  canSkip?: boolean;
   footer: ReactNode;
   children: ReactNode;
 };
@@ -24,6 +25,7 @@ export function OnboardingStep({
   stepNumber,
   title,
   description,
+  canSkip = true,
   footer,
   children,
 }: OnboardingStepProps): ReactElement {
@@ -31,14 +33,7 @@ export function OnboardingStep({
   const stepLabel = t('onboarding.step', { stepNumber, stepCount: STEP_COUNT });
 
   return (
-    <Screen
-      header={
-        <StackHeader>
-          <SkipButton />
-        </StackHeader>
-      }
-      footer={footer}
-    >
+    <Screen header={<StackHeader>{canSkip && <SkipButton />}</StackHeader>} footer={footer}>
       <ScrollBody>
         <ProgressBar ratio={stepNumber / STEP_COUNT} label={stepLabel} className="h-1.5" />
         <View className="gap-1.5 pb-2">

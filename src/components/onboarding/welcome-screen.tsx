@@ -33,7 +33,7 @@ export function WelcomeScreen(): ReactElement {
       {isFocused && <StatusBar style="light" />}
       <View className="bg-night" style={{ height: insets.top }} />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="grow justify-center gap-2 px-6 pt-8 pb-40">
+        <View className="grow justify-center gap-2 px-6 pt-3 pb-38">
           <NightScene />
           <Text
             role="heading"
@@ -46,7 +46,7 @@ export function WelcomeScreen(): ReactElement {
             {t('onboarding.tagline')}
           </Text>
         </View>
-        <View className="gap-1 px-2.5 py-5">
+        <View className="gap-1 px-2.5 py-3">
           {FEATURES.map(({ name, icon }) => (
             <ListRow
               key={name}

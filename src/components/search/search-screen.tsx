@@ -6,6 +6,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { KeyboardSpacer } from '@/components/layout/keyboard-spacer';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -24,10 +25,12 @@ function useSearchIndex(): SearchEntry[] {
   const content = useAppStore('content', (state) => state.content);
   const checklists = useAppStore('checklists', (state) => state.checklists);
   const upcomingEvents = useUpcomingEvents();
-  return useMemo(
-    () => buildSearchIndex({ content, checklists, upcomingEvents }),
-    [content, checklists, upcomingEvents],
-  );
+  const { t } = useTranslation();
+
+  return useMemo(() => {
+    const provinceNames = t('offices.provinces', { returnObjects: true });
+    return buildSearchIndex({ content, checklists, upcomingEvents, provinceNames });
+  }, [content, checklists, upcomingEvents, t]);
 }
 
 function SearchEmptyState({ hasQuery }: { hasQuery: boolean }): ReactElement {
@@ -92,7 +95,10 @@ export function SearchScreen(): ReactElement {
       }
     >
       {groups.size > 0 ? (
-        <SearchResults groups={groups} />
+        <>
+          <SearchResults groups={groups} />
+          <KeyboardSpacer />
+        </>
       ) : (
         <ScrollBody>
           <SearchEmptyState hasQuery={query.trim() !== ''} />

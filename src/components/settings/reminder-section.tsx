@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { Button } from '@/components/ui/button';
 import { DateTimeInput } from '@/components/ui/date-time-input';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -38,7 +38,7 @@ export function ReminderSection(): ReactElement {
         />
         {isBlocked && (
           <View className="gap-2 p-3.5">
-            <Banner icon={BellOff} message={t('settings.reminders.denied')} />
+            <AnnouncedBanner icon={BellOff} message={t('settings.reminders.denied')} />
             <Button label={t('common.openSettings')} variant="secondary" onPress={openSettings} />
           </View>
         )}

@@ -26,13 +26,12 @@ export function Banner({ icon, message, tone = 'accent', action }: BannerProps):
 
   return (
     <View className={mergeClassNames('rounded-md', !isTextLarge && 'flex-row', containerClassName)}>
-      <View className="min-h-12 shrink grow flex-row items-center gap-2 px-3 py-2.5">
+      <View
+        aria-live="polite"
+        className="min-h-12 shrink grow flex-row items-center gap-2 px-3 py-2.5"
+      >
         <Icon icon={icon} color={iconColor} size={18} />
-        <Text
-          aria-live="polite"
-          variant="secondary"
-          className={mergeClassNames('flex-1 font-medium', textClassName)}
-        >
+        <Text variant="secondary" className={mergeClassNames('flex-1 font-medium', textClassName)}>
           {message}
         </Text>
       </View>

@@ -10,14 +10,13 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MAX_VISIBLE_TOASTS = 3;
 const ENTER_ANIMATION = FadeInDown.duration(180);
 
 export function ToastList(): ReactElement[] {
   const { t } = useTranslation();
   const { toasts, undoToast, dismissToast } = useAppStore('toasts', (state) => state);
 
-  return toasts.slice(-MAX_VISIBLE_TOASTS).map(({ id, message, onUndo }) => (
+  return toasts.map(({ id, message, onUndo }) => (
     <Animated.View key={id} entering={ENTER_ANIMATION}>
       <View className="mx-4 mb-2 flex-row items-center rounded-lg bg-foreground pl-4">
         <Text className="flex-1 py-3 text-background">{message}</Text>

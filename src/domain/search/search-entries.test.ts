@@ -6,7 +6,10 @@ import { buildSearchIndex } from './search-index';
 
 function findKeys(query, { checklists = [], upcomingEvents = [], ...collections }) {
   const content = parseContentFeed(buildFeed(collections)).feed;
-  const groups = searchEntries(buildSearchIndex({ content, checklists, upcomingEvents }), query);
+  const groups = searchEntries(
+    buildSearchIndex({ content, checklists, upcomingEvents, provinceNames: { NS: 'Nova Scotia' } }),
+    query,
+  );
   return [...groups.values()].flat().map(({ key }) => key);
 }
 
@@ -40,12 +43,19 @@ test('a match in a title precedes a match in a body', () => {
   expect(findKeys('halifax', { tips, offices })).toEqual(['offices:east', 'tips:tip-1']);
 });
 
-test('a postal code without its space finds the office', () => {
+test.each(['b3k5x5', 'nova scotia'])('"%s" finds the office', (query) => {
   const offices = [
-    { id: 'east', name: 'East', latitude: 44, longitude: -63, postalCode: 'B3K 5X5' },
+    {
+      id: 'east',
+      name: 'East',
+      latitude: 44,
+      longitude: -63,
+      province: 'NS',
+      postalCode: 'B3K 5X5',
+    },
   ];
 
-  expect(findKeys('b3k5x5', { offices })).toEqual(['offices:east']);
+  expect(findKeys(query, { offices })).toEqual(['offices:east']);
 });
 
 test('a note finds its checklist item', () => {

@@ -21,10 +21,14 @@ export type SearchEntry = {
   foldedText: string;
 };
 
+/** By two-letter code. */
+type ProvinceNames = Record<string, string>;
+
 type SearchSources = {
   content: ContentFeed;
   checklists: readonly Checklist[];
   upcomingEvents: readonly CalendarEvent[];
+  provinceNames: ProvinceNames;
 };
 
 function createEntry(
@@ -42,12 +46,13 @@ function createEntry(
   };
 }
 
-function createOfficeEntry(office: Office): SearchEntry {
-  const { id, name, address, city, province, postalCode = '', services } = office;
+function createOfficeEntry(office: Office, provinceNames: ProvinceNames): SearchEntry {
+  const { id, name, address, city, province = '', postalCode = '', services } = office;
   const details = [
     address,
     city,
     province,
+    provinceNames[province],
     postalCode,
     normalizePostalCode(postalCode),
     ...services,
@@ -69,6 +74,7 @@ export function buildSearchIndex({
   content,
   checklists,
   upcomingEvents,
+  provinceNames,
 }: SearchSources): SearchEntry[] {
   return [
     ...checklists.flatMap((checklist) =>
@@ -89,7 +95,7 @@ export function buildSearchIndex({
         section.body,
       ]),
     ),
-    ...content.offices.map(createOfficeEntry),
+    ...content.offices.map((office) => createOfficeEntry(office, provinceNames)),
     ...selectNextOccurrences(upcomingEvents).map((event) =>
       createEntry({ group: 'events', event }, event.id, event.title, [event.location]),
     ),

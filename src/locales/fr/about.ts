@@ -70,7 +70,7 @@ export const about: typeof english = {
         description: 'Ces sites ont leur propre politique de confidentialité.',
       },
     },
-    connectionsNote: 'Comme tout site Web, ces serveurs peuvent voir votre adresse Internet.',
+    connectionsNote: 'Comme tout site Web, ces serveurs peuvent voir votre adresse IP.',
   },
   credits: {
     title: 'Crédits',

@@ -70,7 +70,7 @@ export const clock: typeof english = {
   },
   errors: {
     titleRequired: 'Entrez un titre',
-    titleTooLong: 'Utilisez 40 caractères ou moins',
+    titleTooLong: 'Utilisez au plus 40 caractères',
     returnBeforeStart: 'Le retour doit suivre le départ',
     returnTooLate: 'Le retour doit avoir lieu dans les 3 ans suivant le départ',
   },

@@ -49,7 +49,7 @@ export const events: typeof english = {
     action: 'S’abonner au calendrier',
     title: 'S’abonner avec l’adresse',
     message:
-      'Aucune application ne permet de s’abonner directement. Copiez l’adresse, puis collez-la sur le site Web de votre calendrier.',
+      'Aucune appli ne permet de s’abonner directement. Copiez l’adresse, puis collez-la sur le site Web de votre calendrier.',
     google: 'Google Agenda\u00A0: Autres agendas › À partir de l’URL',
     outlook: 'Outlook\u00A0: Ajouter un calendrier › S’abonner à partir du Web',
     copy: 'Copier l’adresse',

@@ -34,7 +34,7 @@ export const offices: typeof english = {
   callOffice: 'Appeler, {{name}}',
   directions: 'Itinéraire',
   directionsToOffice: 'Itinéraire, {{name}}',
-  noMapsApp: 'Aucune application de cartes disponible',
+  noMapsApp: 'Aucune appli de cartes disponible',
   noBrowser: 'Aucun navigateur disponible',
   familyLine: {
     name: 'Ligne d’information pour les familles',
@@ -54,9 +54,9 @@ export const offices: typeof english = {
     hours: 'Heures d’ouverture',
     phone: 'Téléphone',
     website: 'Site Web',
-    openInMaps: 'S’ouvre dans votre application de cartes',
+    openInMaps: 'S’ouvre dans votre appli de cartes',
     searchInMaps:
-      'Aucune adresse n’est indiquée. Votre application de cartes cherchera le centre par son nom.',
+      'Aucune adresse n’est indiquée. Votre appli de cartes cherchera le centre par son nom.',
   },
   provinces: {
     AB: 'Alberta',

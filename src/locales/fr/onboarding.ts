@@ -5,7 +5,7 @@ export const onboarding: typeof english = {
   start: 'Commencer',
   skip: 'Passer',
   continue: 'Continuer',
-  step: 'Étape {{stepNumber}} de {{stepCount}}',
+  step: 'Étape {{stepNumber}} sur {{stepCount}}',
   features: {
     countdown: {
       title: 'Un décompte à votre façon',

@@ -45,7 +45,7 @@ export const tips: typeof english = {
       description: 'La hâte et la nervosité arrivent souvent ensemble. Parlez de vos attentes.',
     },
     reunion: {
-      period: 'Les 30 premiers jours',
+      period: 'Les 30 premiers jours à la maison',
       title: 'De nouveau ensemble',
       description: 'Tout le monde a un peu changé. Laissez-vous du temps et de l’espace.',
     },

@@ -1,7 +1,8 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
-import { Banner } from '@/components/ui/banner';
 import { useAdapters } from '@/hooks/use-application';
+
+import { Banner } from './banner';
 
 /** A banner that answers an action. iOS has no live regions, so it announces its own message. */
 export function AnnouncedBanner(props: ComponentProps<typeof Banner>): ReactElement {
