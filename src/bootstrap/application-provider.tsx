@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { FailureScreen } from '@/components/layout/failure-screen';
 import { resolveLanguage } from '@/domain/preferences';
 import { ApplicationContext } from '@/hooks/use-application';
+import { ThemeColorProvider } from '@/hooks/use-theme-color';
 import { logError } from '@/lib/logger';
 import type { Adapters } from '@/types/adapters';
 import type { Application } from '@/types/application';
@@ -46,12 +47,14 @@ export function ApplicationProvider({
 
   return (
     <I18nextProvider i18n={i18n}>
-      {startup.status === 'failed' && (
-        <FailureScreen kind="startup" onRetry={() => setStartup({ status: 'pending' })} />
-      )}
-      {startup.status === 'ready' && (
-        <ApplicationContext value={startup.application}>{children}</ApplicationContext>
-      )}
+      <ThemeColorProvider>
+        {startup.status === 'failed' && (
+          <FailureScreen kind="startup" onRetry={() => setStartup({ status: 'pending' })} />
+        )}
+        {startup.status === 'ready' && (
+          <ApplicationContext value={startup.application}>{children}</ApplicationContext>
+        )}
+      </ThemeColorProvider>
     </I18nextProvider>
   );
 }

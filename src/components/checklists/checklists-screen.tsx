@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListBody } from '@/components/layout/list-body';
 import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
-import { PAGE_PADDING } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -36,12 +35,9 @@ export function ChecklistsScreen(): ReactElement {
         </TabHeader>
       }
     >
-      <FlashList
+      <ListBody
         data={checklists}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={PAGE_PADDING}
-        // Otherwise a new or restored first row is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === checklists.length - 1}>
             <ChecklistRow checklist={item} />

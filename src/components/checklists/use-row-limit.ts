@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const INITIAL_ROW_LIMIT = 14;
 const ROWS_PER_FRAME = 6;
@@ -13,7 +13,9 @@ export function useRowLimit(rowCount: number): number {
   useEffect(() => {
     // The limit ends above `rowCount`, so that an undo does not unmount the last row.
     if (rowLimit > rowCount) return undefined;
-    const frameId = requestAnimationFrame(() => setRowLimit(rowLimit + ROWS_PER_FRAME));
+    const frameId = requestAnimationFrame(() => {
+      startTransition(() => setRowLimit(rowLimit + ROWS_PER_FRAME));
+    });
     return () => cancelAnimationFrame(frameId);
   }, [rowLimit, rowCount]);
 

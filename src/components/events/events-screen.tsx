@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListBody } from '@/components/layout/list-body';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
-import { PAGE_PADDING } from '@/components/layout/scroll-body';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { SectionHeading } from '@/components/ui/section';
 import { buildEventList, type EventListItem } from '@/domain/event-list';
@@ -54,7 +53,7 @@ export function EventsScreen(): ReactElement {
       header={<StackHeader title={t('events.title')} />}
       footer={calendarFeedUrl && <SubscribeButton calendarFeedUrl={calendarFeedUrl} />}
     >
-      <FlashList
+      <ListBody
         testID="event-list"
         data={items}
         keyExtractor={(item) => item.key}
@@ -62,9 +61,6 @@ export function EventsScreen(): ReactElement {
         renderItem={({ item }) => <EventListEntry item={item} />}
         ListHeaderComponent={SavedEventsBanner}
         ListEmptyComponent={EventsEmptyState}
-        // Otherwise an event that a refresh adds at the top stays above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={PAGE_PADDING}
         refreshControl={refreshControl}
       />
     </Screen>

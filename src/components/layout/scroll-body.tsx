@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-/** The page padding, also for the `contentContainerStyle` of a virtualized list. */
 export const PAGE_PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 
 // Keeps the focused field and its error clear of the footer, which sits on the keyboard.

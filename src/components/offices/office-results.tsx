@@ -1,13 +1,14 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { View, Keyboard } from 'react-native';
 
+import { ListBody } from '@/components/layout/list-body';
 import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { EmptyState } from '@/components/ui/empty-state';
-import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
+import { RowGroupItem } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
 import type { OfficeResult, OfficeSearch } from '@/domain/offices/office-search';
 import { useIsOffline } from '@/hooks/use-environment';
 import { navigateToRecord } from '@/lib/navigation';
@@ -22,9 +23,16 @@ type OfficeResultsProps = {
   search: OfficeSearch;
   onClearFilter: () => void;
   onCall: (phoneNumber: string) => void;
+  /** Scrolls with the results, above them. */
+  children: ReactNode;
 };
 
-export function OfficeResults({ search, onClearFilter, onCall }: OfficeResultsProps): ReactElement {
+export function OfficeResults({
+  search,
+  onClearFilter,
+  onCall,
+  children,
+}: OfficeResultsProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { status, results, postalAreaPrefix } = search;
@@ -45,25 +53,11 @@ export function OfficeResults({ search, onClearFilter, onCall }: OfficeResultsPr
     };
   }
 
-  const list = hasResults ? (
-    <>
-      {featuredResult && <OfficeCard {...getRowProps(featuredResult)} onCall={onCall} />}
-      <RowGroup>
-        {results
-          .filter((result) => result !== featuredResult)
-          .map((result) => (
-            <OfficeRow key={result.office.id} {...getRowProps(result)} />
-          ))}
-      </RowGroup>
-    </>
-  ) : (
-    <EmptyState icon={MapPin} title={t('offices.empty.title')} message={t('offices.empty.message')}>
-      <CallButton onCall={onCall} />
-    </EmptyState>
-  );
+  const rows = results.filter((result) => result !== featuredResult);
 
-  return (
-    <>
+  const header = (
+    <View className="gap-3 pb-3">
+      {children}
       {status === 'noMatch' && (
         <AnnouncedBanner
           icon={SearchX}
@@ -80,10 +74,33 @@ export function OfficeResults({ search, onClearFilter, onCall }: OfficeResultsPr
         />
       )}
       {hasResults && postalAreaPrefix ? (
-        <Section title={t('offices.nearestToArea', { prefix: postalAreaPrefix })}>{list}</Section>
-      ) : (
-        list
+        <Text role="heading" variant="section">
+          {t('offices.nearestToArea', { prefix: postalAreaPrefix })}
+        </Text>
+      ) : null}
+      {featuredResult && <OfficeCard {...getRowProps(featuredResult)} onCall={onCall} />}
+      {!hasResults && (
+        <EmptyState
+          icon={MapPin}
+          title={t('offices.empty.title')}
+          message={t('offices.empty.message')}
+        >
+          <CallButton onCall={onCall} />
+        </EmptyState>
       )}
-    </>
+    </View>
+  );
+
+  return (
+    <ListBody
+      data={rows}
+      keyExtractor={({ office }) => office.id}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <OfficeRow {...getRowProps(item)} />
+        </RowGroupItem>
+      )}
+    />
   );
 }

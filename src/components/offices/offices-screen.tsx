@@ -2,10 +2,10 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { KeyboardSpacer } from '@/components/layout/keyboard-spacer';
 import { SavedContentBanner } from '@/components/layout/saved-content-banner';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
-import { ScrollBody } from '@/components/layout/scroll-body';
 import { usePhoneActions } from '@/hooks/use-phone-actions';
 
 import { OfficeResults } from './office-results';
@@ -20,15 +20,15 @@ export function OfficesScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title={t('offices.title')} />}>
-      <ScrollBody>
+      <OfficeResults
+        search={searchState.search}
+        onClearFilter={() => searchState.changePostalText('')}
+        onCall={callNumber}
+      >
         <SavedContentBanner />
         <OfficeSearchControls {...searchState} postalInputRef={postalInputRef} />
-        <OfficeResults
-          search={searchState.search}
-          onClearFilter={() => searchState.changePostalText('')}
-          onCall={callNumber}
-        />
-      </ScrollBody>
+      </OfficeResults>
+      <KeyboardSpacer />
       {fallbackSheet}
     </Screen>
   );

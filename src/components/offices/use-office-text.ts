@@ -8,8 +8,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 /** Returns "Kingston, Ontario", or an empty string for an office with no city and no province. */
 export function useLocalityText({ city, province }: Office): string {
   const { t } = useTranslation();
-  const provinceNames = new Map(Object.entries(t('offices.provinces', { returnObjects: true })));
-  return joinAddressParts(city, province && (provinceNames.get(province) ?? province));
+  const provinceName = province && t(`offices.provinces.${province}`, { defaultValue: province });
+  return joinAddressParts(city, provinceName);
 }
 
 type ResultText = { localityText: string; distanceText: string | null; accessibleName: string };

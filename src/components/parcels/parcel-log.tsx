@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Package from 'lucide-react-native/icons/package';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PAGE_PADDING } from '@/components/layout/scroll-body';
+import { ListBody } from '@/components/layout/list-body';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroupItem } from '@/components/ui/row-group';
@@ -29,13 +28,10 @@ export function ParcelLog({ onShowGuide }: { onShowGuide: () => void }): ReactEl
 
   return (
     <>
-      <FlashList
+      <ListBody
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.kind}
-        // A status change and an undo move rows, which the scroll position must not follow.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={PAGE_PADDING}
         ListHeaderComponent={<DeadlineCard className="mb-3" />}
         ListEmptyComponent={
           <EmptyState

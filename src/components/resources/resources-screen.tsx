@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListBody } from '@/components/layout/list-body';
 import { SavedContentBanner } from '@/components/layout/saved-content-banner';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
-import { PAGE_PADDING } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroupItem } from '@/components/ui/row-group';
@@ -81,14 +80,12 @@ export function ResourcesScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title={t('resources.title')} />}>
-      <FlashList
+      <ListBody
         data={items}
         keyExtractor={({ entry }) => `${entry.type}:${entry.resource.id}`}
         getItemType={({ entry }) => entry.type}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        contentContainerStyle={PAGE_PADDING}
         ListHeaderComponent={
           <View className="gap-3">
             <SavedContentBanner />

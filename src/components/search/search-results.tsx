@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PAGE_PADDING } from '@/components/layout/scroll-body';
+import { ListBody } from '@/components/layout/list-body';
 import { Button } from '@/components/ui/button';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { SectionHeading } from '@/components/ui/section';
@@ -76,15 +75,12 @@ export function SearchResults({ groups }: { groups: SearchGroups }): ReactElemen
   }
 
   return (
-    <FlashList
+    <ListBody
       data={buildListItems(groups, expandedGroups)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={PAGE_PADDING}
     />
   );
 }
