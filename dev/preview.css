@@ -12,4 +12,5 @@ textarea {
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+  opacity: 0;
 }

@@ -22,9 +22,14 @@ function listDisplayedTexts(page: Page) {
     );
 }
 
-function dragLastItemToTop(page: Page) {
+async function dragLastItemToTop(page: Page) {
   const handle = page.getByRole('button', { name: `Move or delete ${THIRD_TEXT}` });
-  return dragByTouch(handle, { deltaY: -130, holdMs: 800 });
+  // The list ignores a touch until it has measured its rows and positioned them absolutely.
+  await page
+    .getByTestId('checklist-items')
+    .locator('[style*="position: absolute"]', { has: handle })
+    .waitFor();
+  await dragByTouch(handle, { deltaY: -130, holdMs: 800 });
 }
 
 test('a swipe deletes a checklist and Undo restores it', async ({ page }) => {

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { createI18n } from '../src/bootstrap/create-i18n';
 import { changeDevice, launchApp, pickDateTime, tapControl } from './support/app';
+import { saveBackgroundPhoto } from './support/background-photo';
 
 function getClockSettings(instant) {
   return { clockOffsetMs: Date.parse(instant) - Date.now() };
@@ -19,12 +21,7 @@ test('the clock mode survives a reload', async ({ page }) => {
 
 test('the background photo survives a reload', async ({ page }) => {
   await launchApp(page, { url: '/clock-settings' });
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapControl(page, /^Background photo/);
-  await (await fileChooser).setFiles('assets/images/icon.png');
-  await page.getByText('Remove photo').waitFor();
-  await tapControl(page, 'Save');
-  await page.getByTestId('clock-photo').waitFor();
+  await saveBackgroundPhoto(page, createI18n('en').t);
 
   await page.reload();
 

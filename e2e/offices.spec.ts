@@ -34,11 +34,11 @@ test('a tap on a marker brings its office into view', async ({ page }) => {
 test('a tap on a row brings its marker into view', async ({ page }) => {
   await launchOffices(page);
   await tapControl(page, 'Use my location');
-  await expect(page.getByTestId('marker-comox')).not.toBeInViewport();
+  await expect(page.getByTestId('marker-valcartier')).not.toBeInViewport();
 
-  await tapControl(page, /^Comox MFRC/);
+  await tapControl(page, /^Valcartier MFRC/);
   await tapControl(page, 'Back');
-  await page.getByRole('img', { name: /Comox MFRC highlighted/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('img', { name: /Valcartier MFRC highlighted/ }).scrollIntoViewIfNeeded();
 
-  await expect(page.getByTestId('marker-comox')).toBeInViewport();
+  await expect(page.getByTestId('marker-valcartier')).toBeInViewport();
 });

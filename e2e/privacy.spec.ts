@@ -56,8 +56,9 @@ async function visitSupportScreens(page) {
   ]);
   await tapControls(page, [/^Parcels/, 'Log a parcel']);
   await typeMarker(page, 'Contents');
+  await tapControl(page, 'Save');
   await tapControls(page, [
-    'Save',
+    /^Mark as received/,
     'Back',
     /^Events/,
     /^Parcel packing afternoon/,

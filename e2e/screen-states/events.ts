@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { encodeRouteParameter } from '../../src/domain/route-parameter';
-import { buildFeed } from '../../tests/support/build-feed';
-import { changeDevice, tapControl } from '../support/app';
+import { connectToEmptyFeed, changeDevice, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 const LIST_URL = '/events';
@@ -51,8 +50,7 @@ export const EVENT_STATES: ScreenState[] = [
     url: LIST_URL,
     device: { connectionType: 'offline' },
     async prepare(page, t) {
-      await page.route('**/content.json*', (route) => route.fulfill({ json: buildFeed() }));
-      await changeDevice(page, { connectionType: 'wifi' });
+      await connectToEmptyFeed(page);
       await page.getByText(t('events.noCalendar.title')).waitFor();
     },
   },

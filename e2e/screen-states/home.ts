@@ -1,4 +1,5 @@
 import { changeDevice, pickDateTime, tapControl } from '../support/app';
+import { saveBackgroundPhoto } from '../support/background-photo';
 import type { ScreenState } from './screen-state';
 
 export const HOME_STATES: ScreenState[] = [
@@ -31,6 +32,7 @@ export const HOME_STATES: ScreenState[] = [
   },
   { name: 'home-before-departure', deployment: { startDay: 12, returnDay: 190 } },
   { name: 'home-welcome', deployment: { returnDay: -3 } },
+  { name: 'home-photo', url: '/clock-settings', prepare: saveBackgroundPhoto },
   { name: 'home-offline', device: { connectionType: 'offline' } },
   { name: 'clock-settings', url: '/clock-settings' },
   { name: 'clock-settings-empty', url: '/clock-settings', deployment: null },

@@ -1,4 +1,4 @@
-import { changeDevice, tapControl } from '../support/app';
+import { connectToEmptyFeed, changeDevice, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 const FULL_LOG = { url: '/parcels', recordScale: 1 };
@@ -10,6 +10,12 @@ function openParcelSheet(page) {
 export const PARCEL_STATES: ScreenState[] = [
   { name: 'parcels-guide', url: '/parcels' },
   { name: 'parcels-guide-section', url: '/parcels?section=banned-items' },
+  {
+    name: 'parcels-guide-empty',
+    url: '/parcels',
+    device: { connectionType: 'offline' },
+    prepare: connectToEmptyFeed,
+  },
   { name: 'parcels-guide-offline', url: '/parcels', device: { connectionType: 'offline' } },
   {
     name: 'parcels-log-empty',

@@ -1,4 +1,4 @@
-import { tapControl } from '../support/app';
+import { connectToEmptyFeed, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 const TIP_URL = '/tips/when-the-calls-go-quiet';
@@ -11,6 +11,12 @@ async function bookmarkTip(page, t) {
 
 export const TIP_STATES: ScreenState[] = [
   { name: 'tips-list', url: TIP_URL, prepare: bookmarkTip },
+  {
+    name: 'tips-empty',
+    url: '/tips',
+    device: { connectionType: 'offline' },
+    prepare: connectToEmptyFeed,
+  },
   { name: 'tips-offline', url: '/tips', device: { connectionType: 'offline' } },
   { name: 'tips-detail', url: TIP_URL },
   {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { DEVICE_STORAGE_KEY, SAMPLE_DATA_STORAGE_KEY } from '../../dev/browser/storage-keys';
 import type { DeviceActivity, DeviceSettings } from '../../dev/fakes/simulated-device';
 import type { SampleDataOptions } from '../../dev/sample-data/insert-sample-data';
+import { buildFeed } from '../../tests/support/build-feed';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
@@ -48,6 +49,12 @@ export async function changeDevice(page: Page, settings: Partial<DeviceSettings>
       resumeCount: resumeCount + 1,
     }));
   }, settings);
+}
+
+/** Connects an app that was launched offline to a feed with no items and no calendar. */
+export async function connectToEmptyFeed(page: Page) {
+  await page.route('**/content.json*', (route) => route.fulfill({ json: buildFeed() }));
+  await changeDevice(page, { connectionType: 'wifi' });
 }
 
 /** Returns the details of what the app handed to the operating system, oldest first. */

@@ -93,8 +93,8 @@ export function OfficeResults({
 
   return (
     <ListBody
+      // No `keyExtractor`: after a sort, keyed cells would keep their old screen reader order.
       data={rows}
-      keyExtractor={({ office }) => office.id}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
