@@ -31,7 +31,11 @@ export function OfficeCard({ result, isSelected, onOpen, onCall }: OfficeCardPro
 
   return (
     <Card className={mergeClassNames('gap-3', isSelected && 'border-primary')}>
-      <Touchable aria-label={accessibleName} className="justify-center gap-2" onPress={onOpen}>
+      <Touchable
+        aria-label={accessibleName}
+        className="justify-center gap-2"
+        onPress={() => onOpen(result.office.id)}
+      >
         {distanceText ? (
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             {isNearest && <Badge label={t('offices.nearest')} tone="accent" />}

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ type OfficeMapProps = {
 };
 
 /** Renders nothing without a token or once tiles have failed. Mounting it again retries. */
-export function OfficeMap(props: OfficeMapProps): ReactElement | null {
+export const OfficeMap = memo(function OfficeMap(props: OfficeMapProps): ReactElement | null {
   const { t } = useTranslation();
   const { MapView, probeTiles } = useAdapters().officeMap;
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
@@ -50,4 +50,4 @@ export function OfficeMap(props: OfficeMapProps): ReactElement | null {
       )}
     </View>
   );
-}
+});

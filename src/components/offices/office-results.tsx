@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, Keyboard } from 'react-native';
 
@@ -40,19 +40,20 @@ export function OfficeResults({
     useOfficeSelection(results);
   const hasResults = results.length > 0;
 
+  const openOffice = useCallback(
+    (officeId: string) => {
+      Keyboard.dismiss();
+      selectOffice(officeId);
+      navigateToRecord('/offices/[id]', officeId);
+    },
+    [selectOffice],
+  );
+
   function getRowProps(result: OfficeResult): OfficeRowProps {
-    const { id } = result.office;
-    return {
-      result,
-      isSelected: id === selectedOfficeId,
-      onOpen() {
-        Keyboard.dismiss();
-        selectOffice(id);
-        navigateToRecord('/offices/[id]', id);
-      },
-    };
+    return { result, isSelected: result.office.id === selectedOfficeId, onOpen: openOffice };
   }
 
+  const offices = useMemo(() => results.map(({ office }) => office), [results]);
   const rows = results.filter((result) => result !== featuredResult);
 
   const header = (
@@ -68,7 +69,7 @@ export function OfficeResults({
       )}
       {hasResults && !isOffline && (
         <OfficeMap
-          offices={results.map(({ office }) => office)}
+          offices={offices}
           selectedOfficeId={selectedOfficeId}
           onSelectOffice={featureOffice}
         />

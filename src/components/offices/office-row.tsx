@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -17,9 +17,17 @@ import { useResultText } from './use-office-text';
 
 const MIN_WIDTH_FOR_DISTANCE_COLUMN = 360;
 
-export type OfficeRowProps = { result: OfficeResult; isSelected: boolean; onOpen: () => void };
+export type OfficeRowProps = {
+  result: OfficeResult;
+  isSelected: boolean;
+  onOpen: (officeId: string) => void;
+};
 
-export function OfficeRow({ result, isSelected, onOpen }: OfficeRowProps): ReactElement {
+export const OfficeRow = memo(function OfficeRow({
+  result,
+  isSelected,
+  onOpen,
+}: OfficeRowProps): ReactElement {
   const { t } = useTranslation();
   const { localityText, distanceText, accessibleName } = useResultText(result);
   const { name, city, province } = result.office;
@@ -41,7 +49,7 @@ export function OfficeRow({ result, isSelected, onOpen }: OfficeRowProps): React
         </View>
       }
       className={isSelected ? 'bg-accent-container/40' : undefined}
-      onPress={onOpen}
+      onPress={() => onOpen(result.office.id)}
     >
       {!hasDistanceColumn && distanceLabel}
       {result.isNearest && (
@@ -51,4 +59,4 @@ export function OfficeRow({ result, isSelected, onOpen }: OfficeRowProps): React
       )}
     </ListRow>
   );
-}
+});

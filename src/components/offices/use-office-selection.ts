@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { findFeaturedResult, type OfficeResult } from '@/domain/offices/office-search';
 
@@ -22,16 +22,19 @@ type OfficeSelection = {
 /** A selection lasts until `results` changes. */
 export function useOfficeSelection(results: readonly OfficeResult[]): OfficeSelection {
   const [lastSelection, setSelection] = useState<Selection | null>(null);
-  const selection = lastSelection?.results === results ? lastSelection : null;
-  const featuredOfficeId = selection?.featuredOfficeId ?? null;
-  const featuredResult = findFeaturedResult(results, featuredOfficeId);
 
-  return {
-    featuredResult,
-    selectedOfficeId: selection?.selectedOfficeId ?? featuredResult?.office.id,
-    featureOffice: (officeId) =>
-      setSelection({ results, selectedOfficeId: officeId, featuredOfficeId: officeId }),
-    selectOffice: (officeId) =>
-      setSelection({ results, selectedOfficeId: officeId, featuredOfficeId }),
-  };
+  return useMemo(() => {
+    const selection = lastSelection?.results === results ? lastSelection : null;
+    const featuredOfficeId = selection?.featuredOfficeId ?? null;
+    const featuredResult = findFeaturedResult(results, featuredOfficeId);
+
+    return {
+      featuredResult,
+      selectedOfficeId: selection?.selectedOfficeId ?? featuredResult?.office.id,
+      featureOffice: (officeId) =>
+        setSelection({ results, selectedOfficeId: officeId, featuredOfficeId: officeId }),
+      selectOffice: (officeId) =>
+        setSelection({ results, selectedOfficeId: officeId, featuredOfficeId }),
+    };
+  }, [lastSelection, results]);
 }

@@ -22,7 +22,8 @@ export function sortByDistance<Point extends Coordinates>(
   points: readonly Point[],
   origin: Coordinates,
 ): Point[] {
-  return [...points].sort(
-    (first, second) => computeDistanceKm(origin, first) - computeDistanceKm(origin, second),
-  );
+  return points
+    .map((point) => ({ point, distanceKm: computeDistanceKm(origin, point) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .map(({ point }) => point);
 }
