@@ -28,7 +28,7 @@ export function ControlPanel({ device }: { device: SimulatedDevice }): ReactElem
   }
 
   return (
-    <aside className="hidden max-h-full w-84 flex-col gap-1.5 overflow-auto rounded-2xl bg-card p-5 font-normal text-[14px] text-foreground md:flex">
+    <aside className="hidden max-h-full w-96 flex-col gap-1.5 overflow-auto rounded-2xl bg-card p-5 font-normal text-[14px] text-foreground md:flex">
       <h2 className="font-bold text-[18px]">Simulated phone</h2>
       <ControlRow label="Current time">
         <input

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 export const INPUT_CLASS_NAME =
-  'h-8 w-40 rounded-md border border-input bg-card px-2 dark:scheme-dark';
+  'h-8 w-48 rounded-md border border-input bg-card px-2 dark:scheme-dark';
 
 export function ControlRow({
   label,
