@@ -1,6 +1,5 @@
 import type { ChecklistItem } from './checklist';
-
-export type Positioned = { position: number };
+import type { Positioned } from './position-allocator';
 
 export function sortByPosition<Element extends Positioned>(
   elements: readonly Element[],

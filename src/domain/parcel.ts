@@ -22,11 +22,6 @@ export type Parcel = ParcelFields & {
 export function sortParcels(parcels: readonly Parcel[]): Parcel[] {
   return [...parcels].sort((first, second) => {
     if (first.sentOn !== second.sentOn) return first.sentOn < second.sentOn ? 1 : -1;
-    // An entry added between a deletion and its undo can share the restored entry's position.
-    return second.position - first.position || first.id.localeCompare(second.id);
+    return second.position - first.position;
   });
-}
-
-export function getNextPosition(parcels: readonly Parcel[]): number {
-  return parcels.reduce((nextPosition, { position }) => Math.max(nextPosition, position + 1), 0);
 }

@@ -8,8 +8,9 @@ import {
   findChecklist,
   findItem,
 } from '@/domain/checklist';
-import { type Positioned, reorderItems, sortByPosition } from '@/domain/checklist-order';
+import { reorderItems, sortByPosition } from '@/domain/checklist-order';
 import type { ChecklistTemplate } from '@/domain/content/item-schemas';
+import { createPositionAllocator } from '@/domain/position-allocator';
 import { createChecklistRepository } from '@/services/db/repositories/checklist.repository';
 
 import type { StoreDependencies } from './store-dependencies';
@@ -39,8 +40,7 @@ export function createChecklistsStore({
 }: StoreDependencies): StoreApi<ChecklistsState> {
   const repository = createChecklistRepository(database);
   const mutex = new Mutex();
-  // An undo restores a record's `position`, so new records take values above every deleted one.
-  let maxDeletedPosition = -1;
+  const { getNextPosition, reservePosition } = createPositionAllocator();
 
   /** Each action derives its write from the state that the previous action published. */
   function serializeAction<Arguments extends unknown[], Result>(
@@ -49,12 +49,8 @@ export function createChecklistsStore({
     return (...actionArguments) => mutex.runExclusive(() => action(...actionArguments));
   }
 
-  function getNextPosition(lastRecord: Positioned | undefined): number {
-    return Math.max(lastRecord?.position ?? -1, maxDeletedPosition) + 1;
-  }
-
   function appendItems(items: ChecklistItem[], texts: readonly string[]): ChecklistItem[] {
-    const firstPosition = getNextPosition(items.at(-1));
+    const firstPosition = getNextPosition(items);
     const newItems = texts.map((text, index) => ({
       id: system.createUuid(),
       text,
@@ -96,7 +92,7 @@ export function createChecklistsStore({
           name,
           stage: template?.stage ?? null,
           templateId: template?.id ?? null,
-          position: getNextPosition(get().checklists[0]),
+          position: getNextPosition(get().checklists),
           createdAt: now,
           updatedAt: now,
           items: appendItems([], template?.items ?? []),
@@ -110,7 +106,7 @@ export function createChecklistsStore({
         const checklist = findChecklist(get().checklists, checklistId);
         if (!checklist) return null;
         await repository.deleteChecklist(checklistId);
-        maxDeletedPosition = Math.max(maxDeletedPosition, checklist.position);
+        reservePosition(checklist);
         set({ checklists: get().checklists.filter((other) => other !== checklist) });
         return serializeAction(() => insertChecklist(checklist));
       }),
@@ -138,7 +134,7 @@ export function createChecklistsStore({
         await updateChecklist(checklistId, ({ items }) => ({
           items: items.filter((other) => other !== item),
         }));
-        maxDeletedPosition = Math.max(maxDeletedPosition, item.position);
+        reservePosition(item);
         return serializeAction(() =>
           updateChecklist(checklistId, ({ items }) => ({
             items: sortByPosition([...items, item]),

@@ -80,6 +80,16 @@ test('restores a deleted parcel with its id, fields and order', async () => {
   expect(await listStoredParcels()).toEqual(expectedParcels);
 });
 
+test('a parcel added between a deletion and its undo stays first', async () => {
+  const { getState } = await createParcelsFixture();
+  const deletedParcel = await getState().deleteParcel(getState().parcels[0].id);
+  await getState().addParcel({ ...FIELDS, contents: 'D' });
+
+  await getState().saveParcel(deletedParcel);
+
+  expect(getState().parcels.map(({ contents }) => contents)).toEqual(['D', 'C', 'B', 'A']);
+});
+
 test('only the first of two concurrent deletions returns the parcel', async () => {
   const { getState, middleParcel } = await createParcelsFixture();
   const { deleteParcel } = getState();

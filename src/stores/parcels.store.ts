@@ -1,12 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import {
-  getNextPosition,
-  type Parcel,
-  type ParcelFields,
-  type ParcelStatus,
-  sortParcels,
-} from '@/domain/parcel';
+import { type Parcel, type ParcelFields, type ParcelStatus, sortParcels } from '@/domain/parcel';
+import { createPositionAllocator } from '@/domain/position-allocator';
 import { createParcelRepository } from '@/services/db/repositories/parcel.repository';
 
 import type { StoreDependencies } from './store-dependencies';
@@ -29,6 +24,7 @@ export function createParcelsStore({
   database,
 }: StoreDependencies): StoreApi<ParcelsState> {
   const repository = createParcelRepository(database);
+  const { getNextPosition, reservePosition } = createPositionAllocator();
 
   return createStore<ParcelsState>()((set, get) => {
     function findParcel(parcelId: string): Parcel | null {
@@ -66,6 +62,7 @@ export function createParcelsStore({
       async deleteParcel(parcelId) {
         await repository.deleteParcel(parcelId);
         const parcel = findParcel(parcelId);
+        if (parcel) reservePosition(parcel);
         set({ parcels: listOtherParcels(parcelId) });
         return parcel;
       },
