@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ListBody } from '@/components/layout/list-body';
 import { Screen } from '@/components/layout/screen';
@@ -22,10 +23,29 @@ function openNewChecklistScreen(): void {
   router.navigate('/checklists/new');
 }
 
+/** The templates of the current stage that no checklist has copied. */
+function SuggestedTemplates(): ReactElement {
+  const { t } = useTranslation();
+  const stage = useCurrentStage();
+  const copiedTemplateIds = useAppStore(
+    'checklists',
+    useShallow((state) => state.checklists.flatMap(({ templateId }) => templateId ?? [])),
+  );
+
+  return (
+    <View className="pt-3">
+      <TemplateSection
+        title={t('checklists.templates.suggested')}
+        stage={stage}
+        excludedIds={copiedTemplateIds}
+      />
+    </View>
+  );
+}
+
 export function ChecklistsScreen(): ReactElement {
   const { t } = useTranslation();
   const checklists = useAppStore('checklists', (state) => state.checklists);
-  const stage = useCurrentStage();
 
   return (
     <Screen
@@ -52,15 +72,7 @@ export function ChecklistsScreen(): ReactElement {
             <Button label={t('checklists.newChecklist')} onPress={openNewChecklistScreen} />
           </EmptyState>
         }
-        ListFooterComponent={
-          <View className="pt-3">
-            <TemplateSection
-              title={t('checklists.templates.suggested')}
-              stage={stage}
-              excludedIds={checklists.flatMap(({ templateId }) => templateId ?? [])}
-            />
-          </View>
-        }
+        ListFooterComponent={SuggestedTemplates}
       />
     </Screen>
   );

@@ -4,7 +4,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MilestoneIcon from 'lucide-react-native/icons/milestone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDueLabel } from '@/components/checklists/use-due-label';
@@ -82,7 +82,7 @@ function MilestoneRow({ milestone }: { milestone: Milestone }): ReactElement {
   );
 }
 
-export function UpNextRow({ entry }: { entry: UpNextEntry }): ReactElement {
+export const UpNextRow = memo(function UpNextRow(entry: UpNextEntry): ReactElement {
   switch (entry.kind) {
     case 'tip':
       return <TipRow {...entry} />;
@@ -95,4 +95,4 @@ export function UpNextRow({ entry }: { entry: UpNextEntry }): ReactElement {
     case 'milestone':
       return <MilestoneRow {...entry} />;
   }
-}
+});

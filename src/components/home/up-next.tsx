@@ -27,7 +27,7 @@ export function UpNext(): ReactElement | null {
     <Section title={t('home.upNext')}>
       <RowGroup>
         {entries.map((entry) => (
-          <UpNextRow key={entry.kind} entry={entry} />
+          <UpNextRow key={entry.kind} {...entry} />
         ))}
       </RowGroup>
     </Section>

@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
 
 /** The outer view is the touch target. Its size is constant, because the map anchors it by size. */
-export function OfficeMarker({ isSelected }: { isSelected: boolean }): ReactElement {
+export const OfficeMarker = memo(function OfficeMarker({
+  isSelected,
+}: {
+  isSelected: boolean;
+}): ReactElement {
   return (
     <View
       collapsable={false}
@@ -21,4 +25,4 @@ export function OfficeMarker({ isSelected }: { isSelected: boolean }): ReactElem
       />
     </View>
   );
-}
+});
