@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
-import { Banner } from '@/components/ui/banner';
+import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -33,9 +33,7 @@ export function DataSection(): ReactElement {
   function reportFailure(): void {
     setHasFailed(true);
     // A deep link or a reminder can open another screen over the banner.
-    if (navigation.isFocused())
-      application.adapters.system.announceMessage(t('settings.erase.failed'));
-    else showToast(t('settings.erase.failed'));
+    if (!navigation.isFocused()) showToast(t('settings.erase.failed'));
   }
 
   const { isPending, startAction } = usePendingAction(async () => {
@@ -63,7 +61,7 @@ export function DataSection(): ReactElement {
           onPress={() => router.navigate('/privacy')}
         />
       </RowGroup>
-      {hasFailed && <Banner icon={CircleAlert} message={t('settings.erase.failed')} />}
+      {hasFailed && <AnnouncedBanner icon={CircleAlert} message={t('settings.erase.failed')} />}
       <Button
         label={t('settings.erase.action')}
         icon={Trash2}

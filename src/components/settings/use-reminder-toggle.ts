@@ -35,7 +35,6 @@ export function useReminderToggle(): ReminderToggle {
     setHasPermission(isRegistered);
     setWasDenied(!isRegistered);
     if (isRegistered) await updatePreferences({ pushEnabled: true });
-    else system.announceMessage(t('settings.reminders.denied'));
   }
 
   const { startAction } = usePendingAction(() =>
