@@ -8,14 +8,17 @@ const PARENTHESIZED_COUNTRY_CODE_PATTERN = /\(((?:\+|00)\d{1,3})\)/g;
 const AREA_CODE_SLASH_PATTERN = /((?:\+|\b00|\b011)(?:[ .-]?\d){3,7}) ?\/ ?/g;
 /** "1-866-APPELLE" */
 const VANITY_NUMBER_PATTERN = /\b(1[ -]8\d{2}[ -])(?!(?:\d-?){7})([A-Z\d](?:-?[A-Za-z\d]){6,})/;
+/** "613-555-HELP". Other letters may be a label or a placeholder: "613 555 main", "613-555-XXXX". */
+const VANITY_LINE_NUMBER_PATTERN = /\b([2-9]\d{2}\)?[ .-]?\d{3}[.-])(?!XXXX)([A-Z]{4})\b/;
 const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 const SUBSCRIBER_DIGIT_COUNT = 7;
 const NATIONAL_DIGIT_COUNT = 10;
 
 export const NORTH_AMERICAN_NUMBER_PATTERN =
-  /(?<!\d)(?:\+?1[ .-]*)?(?:\([2-9]\d{2}\)|[2-9]\d{2})[ .)/-]*\d{3}[ .-]*\d{4}(?!\d)/;
-/** "911", "9-8-8" */
-export const SERVICE_CODE_PATTERN = /(?:[2-9]-?1-?1|9-?8-?8)/;
+  /(?<!\d)(?:\+?1[ .·-]*)?(?:\([2-9]\d{2}\)|[2-9]\d{2})[ .·)/-]*\d{3}[ .·-]*\d{4}(?!\d)/;
+/** "911", "9-8-8", "9 8 8" */
+export const SERVICE_CODE_PATTERN = /(?:[2-9]-?1-?1|[2-9] 1 1|9-?8-?8|9 8 8)/;
+export const SMS_SHORT_CODE_PATTERN = /\d{5,6}/;
 
 /** ", poste n° ", " / ext-" */
 const EXTENSION_LABEL_PATTERN =
@@ -55,7 +58,9 @@ const NUMBER_FORMATS: NumberFormat[] = [
   { pattern: /(?<![\d-])0(?:[ .-]?\d){8,16}(?!\d)/, formatDigits: (digits) => digits },
   // A service code or an SMS short code.
   {
-    pattern: makeStandalonePattern(`${SERVICE_CODE_PATTERN.source}|112|\\d{5,6}`),
+    pattern: makeStandalonePattern(
+      `${SERVICE_CODE_PATTERN.source}|112|${SMS_SHORT_CODE_PATTERN.source}`,
+    ),
     formatDigits: (digits) => digits,
   },
   // Seven digits are a local number, or one on the military network: "CSN 271-5195".
@@ -79,6 +84,10 @@ function convertLettersToDigits(letters: string): string {
     .replace(/[A-Z]/g, (letter) => String(KEYPAD_LETTERS.findIndex((key) => key.includes(letter))));
 }
 
+function replaceVanityLetters(_match: string, prefix: string, letters: string): string {
+  return prefix + convertLettersToDigits(letters);
+}
+
 function normalizePhoneText(text: string): string {
   return normalizeSeparators(removeInvisibleCharacters(text))
     .trim()
@@ -86,10 +95,8 @@ function normalizePhoneText(text: string): string {
     .replace(TRUNK_PREFIX_PATTERN, '')
     .replace(PARENTHESIZED_COUNTRY_CODE_PATTERN, '$1')
     .replace(AREA_CODE_SLASH_PATTERN, '$1 ')
-    .replace(
-      VANITY_NUMBER_PATTERN,
-      (_match, prefix: string, letters: string) => prefix + convertLettersToDigits(letters),
-    );
+    .replace(VANITY_NUMBER_PATTERN, replaceVanityLetters)
+    .replace(VANITY_LINE_NUMBER_PATTERN, replaceVanityLetters);
 }
 
 function parseExtension(suffix: string): string | undefined {
