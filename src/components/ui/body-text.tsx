@@ -10,22 +10,28 @@ import { Text } from './text';
 
 type BodyTextProps = { body: string; variant?: 'reading' | 'body' };
 
-/** Selectable feed text: paragraphs and "- " bullets, with tappable addresses and phone numbers. */
+/** Selectable feed text: paragraphs and "- " bullets, with the links of `parseTextSpans`. */
 export function BodyText({ body, variant = 'body' }: BodyTextProps): ReactElement {
   const openLink = useOpenLink();
-  const { callNumber, fallbackSheet } = usePhoneActions();
+  const { callNumber, textNumber, fallbackSheet } = usePhoneActions();
 
-  function renderSpan({ kind, text }: TextSpan, index: number): ReactNode {
-    if (kind === 'text') return text;
+  function openSpan(span: TextSpan): void {
+    if (span.kind === 'url') openLink(span.url);
+    else if (span.kind === 'sms') textNumber(span.shortCode, span.keyword);
+    else callNumber(span.text);
+  }
+
+  function renderSpan(span: TextSpan, index: number): ReactNode {
+    if (span.kind === 'text') return span.text;
     return (
       <Text
         key={index}
         role="link"
         variant={variant}
         className="font-semibold text-primary underline"
-        onPress={() => (kind === 'url' ? openLink(text) : callNumber(text))}
+        onPress={() => openSpan(span)}
       >
-        {text}
+        {span.text}
       </Text>
     );
   }
