@@ -14,14 +14,16 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useWrite } from '@/hooks/use-write';
 
 import { ClockFace } from './clock-face';
+import { useLocalizedTitle } from './use-localized-title';
 import { useReadingText } from './use-reading-text';
 
 const MODE_CHANGE_ANIMATION = FadeIn.duration(200);
 
 /** The only component that subscribes to the exact time, so a tick re-renders nothing else. */
 export function Clock({ deployment }: { deployment: Deployment }): ReactElement | null {
-  const { title, startAt, returnAt, clockMode } = deployment;
+  const { startAt, returnAt, clockMode } = deployment;
   const { t } = useTranslation();
+  const localizeTitle = useLocalizedTitle();
   const { system } = useAdapters();
   const { formatDate } = useFormatters();
   const formatReading = useReadingText();
@@ -36,7 +38,7 @@ export function Clock({ deployment }: { deployment: Deployment }): ReactElement 
 
   const { figures, summary } = formatReading(reading);
   const hasReturned = returnAt !== null && now >= returnAt;
-  const heading = hasReturned ? t('clock.welcomeHome') : title;
+  const heading = hasReturned ? t('clock.welcomeHome') : localizeTitle(deployment.title);
   const isThisYear = referenceDate.getFullYear() === now.getFullYear();
   const dateText = formatDate(referenceDate, isThisYear ? 'weekdayMonthDay' : 'fullDate');
   const daysUntilStart =

@@ -6,6 +6,8 @@ import type { Deployment, Role } from '@/domain/deployment';
 import { deploymentFormSchema, type DeploymentFormValues } from '@/domain/deployment-form';
 import { useAdapters } from '@/hooks/use-application';
 
+import { useLocalizedTitle } from './use-localized-title';
+
 /** Returns the form that edits `deployment`, or that creates one for `role`. */
 export function useDeploymentForm(
   deployment: Deployment | null,
@@ -13,12 +15,13 @@ export function useDeploymentForm(
 ): UseFormReturn<DeploymentFormValues> {
   const { t } = useTranslation();
   const { photos } = useAdapters();
+  const localizeTitle = useLocalizedTitle();
 
   return useForm({
     resolver: zodResolver(deploymentFormSchema),
     mode: 'onChange',
     defaultValues: {
-      title: deployment?.title ?? t(`clock.defaultTitle.${role}`),
+      title: deployment ? localizeTitle(deployment.title) : t(`clock.defaultTitle.${role}`),
       role,
       startAt: deployment?.startAt ?? null,
       returnAt: deployment?.returnAt ?? null,
