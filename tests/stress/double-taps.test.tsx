@@ -26,6 +26,7 @@ async function openChecklists() {
 
 describe('a double tap', () => {
   test.each([
+    ['Back in the item form', ITEM_FORM, 'Back'],
     ['Save in the item form', ITEM_FORM, 'Save'],
     ['Delete in the item form', ITEM_FORM, 'Delete item'],
     ['Save in the rename form', [...CHECKLIST_MENU, 'Rename'], 'Save'],

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,9 +35,19 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
 
 export function StackHeader({ title, children }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    // The second tap of a double tap would close the previous screen too. The router queues its
+    // actions, so only `navigation.goBack` changes the focus before that tap.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigateBack();
+  }
+
   return (
     <View className="min-h-15 flex-row items-center justify-between pr-2">
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={closeScreen} />
       {title ? (
         <Text
           role="heading"
