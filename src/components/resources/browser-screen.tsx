@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { KeyboardSpacer } from '@/components/layout/keyboard-spacer';
 import { Screen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/screen-header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -102,6 +103,7 @@ export function BrowserScreen({ url }: { url: string }): ReactElement {
           )}
         </View>
       )}
+      <KeyboardSpacer />
     </Screen>
   );
 }
