@@ -7,20 +7,20 @@ const PDF_RESOURCE = { 'resources/guide.yaml': `${RESOURCE_YAML}file: Guide d’
 const PDF_PATH = 'files/Guide d’été.pdf';
 
 test('gives a PDF a relative URL that needs no escaping', () => {
-  const { feed } = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7' });
+  const { feed } = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 %%EOF' });
 
   expect(feed.resources[0].url).toMatch(/^\.\/files\/guide-[0-9a-f]{10}\.pdf$/);
 });
 
 test('changes the URL when the PDF is replaced', () => {
-  const original = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 a' });
-  const replaced = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 b' });
+  const original = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 a %%EOF' });
+  const replaced = compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 b %%EOF' });
 
   expect(replaced.feed.resources[0].url).not.toBe(original.feed.resources[0].url);
 });
 
 test('keeps the URL while the PDF is unchanged', () => {
-  const files = { ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7' };
+  const files = { ...PDF_RESOURCE, [PDF_PATH]: '%PDF-1.7 %%EOF' };
 
   expect(compileFiles(files).feed.resources).toEqual(compileFiles(files).feed.resources);
 });
@@ -28,11 +28,13 @@ test('keeps the URL while the PDF is unchanged', () => {
 test('fills in the size of the PDF of each language', () => {
   const { feed } = compileFiles({
     'resources/guide.yaml': `${RESOURCE_YAML}file: { en: en.pdf, fr: fr.pdf }\n`,
-    'files/en.pdf': '%PDF-1.7',
-    'files/fr.pdf': '%PDF-1.7 fr',
+    'files/en.pdf': '%PDF-1.7 %%EOF',
+    'files/fr.pdf': '%PDF-1.7 fr %%EOF',
   });
 
-  expect(feed.resources).toMatchObject([{ sizeBytes: 8, translations: { fr: { sizeBytes: 11 } } }]);
+  expect(feed.resources).toMatchObject([
+    { sizeBytes: 14, translations: { fr: { sizeBytes: 17 } } },
+  ]);
 });
 
 test.each([
@@ -48,12 +50,19 @@ test('rejects a missing PDF', () => {
   expect(() => compileFiles(PDF_RESOURCE)).toThrow('file: "Guide d’été.pdf" is not in files/.');
 });
 
-test('rejects a file that is not a PDF', () => {
-  expect(() => compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: '<html>' })).toThrow('is not a PDF.');
+test.each([
+  ['a file of another type', '<html>'],
+  ['a truncated PDF', '%PDF-1.7'],
+])('rejects %s', (_description, body) => {
+  expect(() => compileFiles({ ...PDF_RESOURCE, [PDF_PATH]: body })).toThrow(
+    'is not a complete PDF.',
+  );
 });
 
 test('rejects a PDF that no resource refers to', () => {
-  expect(() => compileFiles({ 'files/a.pdf': '%PDF-1.7' })).toThrow('files/a.pdf: No resource');
+  expect(() => compileFiles({ 'files/a.pdf': '%PDF-1.7 %%EOF' })).toThrow(
+    'files/a.pdf: No resource',
+  );
 });
 
 test('rejects a resource without a URL or a file', () => {

@@ -2,6 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { exceedsSizeLimit, MAX_PDF_MEGABYTES } from '@/domain/resources/download-size';
+import { isCompletePdf, MARKER_SEARCH_BYTES } from '@/domain/resources/pdf';
+
 import type { CompileContext } from './content-error';
 import { readCollection, sortByOrder } from './read-collection';
 import { listEntries, PDF_DIRECTORY, type SourceFile } from './source-layout';
@@ -14,8 +17,6 @@ type ResourceItem = SourceFile & ResourceSource;
 type PdfFile = FeedFile & { sizeBytes: number };
 
 const HASH_LENGTH = 10;
-// PDF readers accept the signature anywhere in this many leading bytes.
-const PDF_HEADER_BYTES = 1024;
 
 /** Returns the resources, still with `{ en, fr }` values, and the PDFs that they refer to. */
 export function compileResources(context: CompileContext): {
@@ -54,6 +55,19 @@ export function compileResources(context: CompileContext): {
   return { resources, files: [...filesByOutputPath.values()] };
 }
 
+/** Describes why the app would refuse to save `bytes`, or returns null. */
+function findPdfDefect(bytes: Buffer): string | null {
+  if (
+    !isCompletePdf(bytes.subarray(0, MARKER_SEARCH_BYTES), bytes.subarray(-MARKER_SEARCH_BYTES))
+  ) {
+    return 'is not a complete PDF. Export the document as PDF again; renaming does not convert it.';
+  }
+  if (exceedsSizeLimit(bytes.length)) {
+    return `exceeds ${MAX_PDF_MEGABYTES} MB. Compress it, or split it into several files.`;
+  }
+  return null;
+}
+
 function readPdfFile(
   context: CompileContext,
   { id, filePath }: SourceFile,
@@ -71,9 +85,9 @@ function readPdfFile(
 
   const sourcePath = path.resolve(context.contentDirectory, PDF_DIRECTORY, entry.name);
   const bytes = readFileSync(sourcePath);
-  if (!bytes.subarray(0, PDF_HEADER_BYTES).includes('%PDF-')) {
-    const message = `"${fileName}" is not a PDF. Export the document as PDF; renaming does not convert it.`;
-    context.problems.push({ filePath, location: 'file', message });
+  const defect = findPdfDefect(bytes);
+  if (defect) {
+    context.problems.push({ filePath, location: 'file', message: `"${fileName}" ${defect}` });
     return undefined;
   }
 

@@ -1,3 +1,5 @@
+export const ENCODING_MESSAGE = 'The encoding is not UTF-8. Save the file as UTF-8.';
+
 export type ContentProblem = {
   /** Relative to the content directory, with forward slashes. */
   filePath: string;

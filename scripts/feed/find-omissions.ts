@@ -20,8 +20,11 @@ export function findOmissions(document: unknown, parsedFeed: ParsedContentFeed):
     const id = getValue(document, [collection, index, 'id']);
     return `${collection}[${index}]${typeof id === 'string' ? ` (${id})` : ''}: ${reason}`;
   });
+  // The app keeps an `http:` calendar URL but never requests it.
+  const isCalendarInsecure = parsedFeed.feed.calendarFeedUrl?.startsWith('http:');
   return [
     ...itemOmissions,
+    ...(isCalendarInsecure ? [describeValue(document, ['calendarFeedUrl'])] : []),
     ...findDroppedFields(document, parsedFeed).map((fieldPath) =>
       describeValue(document, fieldPath),
     ),

@@ -3,6 +3,8 @@ import { isUtf8 } from 'node:buffer';
 import { MAX_CALENDAR_BYTES } from '@/constants/limits';
 import { parseCalendar, type ParsedCalendar } from '@/domain/calendar/parse-calendar';
 
+import { ENCODING_MESSAGE } from './content-error';
+
 export type CalendarInspection =
   | ({ status: 'success' } & ParsedCalendar)
   | { status: 'rejected'; reason: string };
@@ -14,13 +16,13 @@ export async function inspectCalendar(bytes: Buffer, now: Date): Promise<Calenda
     return { status: 'rejected', reason };
   }
   if (!isUtf8(bytes)) {
-    return { status: 'rejected', reason: 'The encoding is not UTF-8. Save the file as UTF-8.' };
+    return { status: 'rejected', reason: ENCODING_MESSAGE };
   }
   try {
     return { status: 'success', ...(await parseCalendar(new TextDecoder().decode(bytes), now)) };
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
-    const reason = `The file is not a complete iCalendar file (${cause}). Export the calendar again as ICS.`;
+    const reason = `The app cannot read the calendar: ${cause}. Export it again as ICS.`;
     return { status: 'rejected', reason };
   }
 }

@@ -43,6 +43,7 @@ test.each([
   ['website: example.org', 'website: Expected a URL'],
   ['postalCode: K7K', 'postalCode: Expected a postal code'],
   ['phone: 613-555-0100 or 613-555-0101', 'phone: Expected one phone number'],
+  ['phone: 613-555-010', 'phone: Expected one phone number'],
   ['services: Child care', 'services: Expected a list.'],
   ['isLocationApproximate: maybe', 'isLocationApproximate: Expected true or false.'],
   ['address: #5-32 Main Street', 'line 4: Unquoted " #"'],

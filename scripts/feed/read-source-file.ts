@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { z } from 'zod';
 
-import type { CompileContext } from './content-error';
+import { type CompileContext, ENCODING_MESSAGE } from './content-error';
 import { describeIssue } from './describe-issue';
 import { parseYaml } from './parse-yaml';
 
@@ -16,11 +16,11 @@ export function readSourceFile<Source>(
 ): Source | undefined {
   const bytes = readFileSync(path.join(contentDirectory, filePath));
   if (!isUtf8(bytes)) {
-    problems.push({ filePath, message: 'The encoding is not UTF-8. Save the file as UTF-8.' });
+    problems.push({ filePath, message: ENCODING_MESSAGE });
     return undefined;
   }
 
-  const yamlResult = parseYaml(new TextDecoder().decode(bytes).normalize());
+  const yamlResult = parseYaml(new TextDecoder().decode(bytes));
   if (yamlResult.status === 'invalid') {
     for (const { lineNumber, message } of yamlResult.problems) {
       problems.push({ filePath, location: `line ${lineNumber}`, message });

@@ -27,6 +27,15 @@ test('counts the items of a valid feed', () => {
   });
 });
 
+test('reports a calendar URL without HTTPS', () => {
+  expect(reportFeed(encodeFeed({ calendarFeedUrl: 'http://example.org/a.ics' }))).toEqual({
+    isValid: false,
+    lines: expect.arrayContaining([
+      '  calendarFeedUrl: unsupported URL "http://example.org/a.ics"',
+    ]),
+  });
+});
+
 test('accepts null for an optional URL', () => {
   const bytes = encodeFeed({ calendarFeedUrl: null, offices: [{ ...OFFICE, website: null }] });
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { MAX_FEED_BYTES } from '@/constants/limits';
 import { type ContentFeed, parseContentFeed } from '@/domain/content/content-feed';
 
+import { ENCODING_MESSAGE } from './content-error';
 import { findOmissions } from './find-omissions';
 
 /** `isValid` is false when the app would reject the file or omit any part of it. */
@@ -17,7 +18,7 @@ export function reportFeed(bytes: Buffer): Report {
       `The size, ${bytes.length} bytes, exceeds the limit of ${MAX_FEED_BYTES}.`,
     );
   }
-  if (!isUtf8(bytes)) return reportRejection('The encoding is not UTF-8. Save the file as UTF-8.');
+  if (!isUtf8(bytes)) return reportRejection(ENCODING_MESSAGE);
   try {
     return reportDocument(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {

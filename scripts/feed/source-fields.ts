@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { dateSchema, webUrlSchema } from '@/domain/content/field-schemas';
 import { ROLES } from '@/domain/deployment';
+import { buildTelephoneUrl } from '@/domain/phone-number';
 import { normalizePostalCode } from '@/domain/postal-code';
+import { normalizeSeparators } from '@/domain/text-normalization';
 
 export type Translated<Value> = { en: Value; fr: Value };
 
@@ -73,8 +75,11 @@ export const webUrlField = makeCheckedText(
   'a URL that starts with https:// or http:// and has no spaces',
 );
 
+const SINGLE_NUMBER_PATTERN = /^\+?(?:[\s().-]*\d){3,15}(?:,?\s*(?:ext\.?|x|poste|local)\s*\d+)?$/i;
+
 export const phoneField = makeCheckedText(
-  (text) => /^\+?(?:[\s().-]*\d){3,15}(?:,?\s*(?:ext\.?|x|poste|local)\s*\d+)?$/i.test(text),
+  (text) =>
+    SINGLE_NUMBER_PATTERN.test(normalizeSeparators(text)) && buildTelephoneUrl(text) !== null,
   'one phone number in digits, such as 613-555-0100 or 613-555-0100 ext. 12',
 );
 

@@ -18,7 +18,7 @@ afterEach(removeProjects);
 
 const LOCAL_FILES = {
   'resources/guide.yaml': 'order: 1\ncategory: Guides\ntitle: Guide\nfile: guide.pdf\n',
-  'files/guide.pdf': '%PDF-1.7',
+  'files/guide.pdf': '%PDF-1.7 %%EOF',
   'calendar.ics': CALENDAR_ICS,
 };
 
@@ -39,7 +39,7 @@ test('copies a PDF to the path of its URL', async () => {
 
   const feed = await writeFeed(paths, BUILD_TIME);
 
-  expect(readText(paths.outputDirectory, feed.resources[0].url)).toBe('%PDF-1.7');
+  expect(readText(paths.outputDirectory, feed.resources[0].url)).toBe('%PDF-1.7 %%EOF');
 });
 
 test('copies the calendar', async () => {

@@ -5,14 +5,13 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { MAX_FEED_BYTES } from '@/constants/limits';
 import type { ContentFeed } from '@/domain/content/content-feed';
+import { FEED_FILE_NAME } from '@/domain/content/feed-url';
 
 import { ContentError } from './content-error';
 import { serializeStarterContent } from './starter-content';
 import { validateContent } from './validate-content';
 
 export type FeedPaths = { contentDirectory: string; outputDirectory: string; starterPath: string };
-
-const FEED_FILE_NAME = 'content.json';
 
 /**
  * Replaces `outputDirectory` and `starterPath`, and returns the feed, whose version is `now` in

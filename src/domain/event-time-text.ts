@@ -49,8 +49,3 @@ export function formatEventDateTime(schedule: EventSchedule, context: EventTextC
   const relativeDay = [labels.today, labels.tomorrow][countDaysBetween(today, firstDate)];
   return `${relativeDay ?? formatDate(start, 'weekdayMonthDay')} · ${time}`;
 }
-
-/** French months and weekdays are lowercase except at the start of a heading or a line. */
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

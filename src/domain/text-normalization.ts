@@ -10,3 +10,7 @@ export function normalizeSeparators(text: string): string {
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import type { CalendarEvent } from '@/domain/calendar/calendar-event';
 import { splitLocation } from '@/domain/event-location';
 import { getEventInterval } from '@/domain/event-schedule';
-import { capitalizeText } from '@/domain/event-time-text';
 import { parseLocalDate } from '@/domain/local-date';
+import { capitalizeText } from '@/domain/text-normalization';
 import { useEventText } from '@/hooks/use-event-text';
 import { useFormatters } from '@/hooks/use-formatters';
 

@@ -9,7 +9,7 @@ import { StackHeader } from '@/components/layout/screen-header';
 import { RowGroupItem } from '@/components/ui/row-group';
 import { SectionHeading } from '@/components/ui/section';
 import { buildEventList, type EventListItem } from '@/domain/event-list';
-import { capitalizeText } from '@/domain/event-time-text';
+import { capitalizeText } from '@/domain/text-normalization';
 import { useAppStore } from '@/hooks/use-application';
 import { useClockTick } from '@/hooks/use-clock-tick';
 import { useToday } from '@/hooks/use-environment';

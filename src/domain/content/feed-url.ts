@@ -1,4 +1,4 @@
-const FEED_FILE_NAME = 'content.json';
+export const FEED_FILE_NAME = 'content.json';
 
 /**
  * Returns the address of content.json for the EXPO_PUBLIC_FEED_URL `setting`, which may name the

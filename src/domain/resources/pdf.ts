@@ -1,3 +1,5 @@
+import { capitalizeText } from '../text-normalization';
+
 /** A PDF that can be downloaded: a resource of the feed, or the target of a link. */
 export type PdfSource = { id: string; title: string; url: string; sizeBytes?: number };
 
@@ -8,6 +10,9 @@ export type SavedPdf = Required<PdfSource> & { fileName: string };
 export function hasUpdate(source: PdfSource, savedPdf: SavedPdf | undefined): boolean {
   return savedPdf !== undefined && savedPdf.url !== source.url;
 }
+
+/** How many bytes at each end of a file `isCompletePdf` needs. */
+export const MARKER_SEARCH_BYTES = 4096;
 
 function containsMarker(bytes: Uint8Array, marker: string): boolean {
   return String.fromCharCode(...bytes).includes(marker);
@@ -34,5 +39,5 @@ export function derivePdfTitle(url: string): string {
     .replace(/\.pdf$/i, '')
     .replace(/[-_\s]+/g, ' ')
     .trim();
-  return title ? title.charAt(0).toUpperCase() + title.slice(1) : hostname;
+  return title ? capitalizeText(title) : hostname;
 }

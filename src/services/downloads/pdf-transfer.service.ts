@@ -1,9 +1,8 @@
 import { exceedsSizeLimit, MAX_PDF_MEGABYTES } from '@/domain/resources/download-size';
-import { isCompletePdf } from '@/domain/resources/pdf';
+import { isCompletePdf, MARKER_SEARCH_BYTES } from '@/domain/resources/pdf';
 import type { PdfFileAdapter, TransferOptions } from '@/types/pdf';
 
 const STALL_TIMEOUT_MS = 30_000;
-const MARKER_SEARCH_BYTES = 4096;
 
 type Transfer = TransferOptions & { url: string; fileName: string };
 
