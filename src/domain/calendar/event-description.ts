@@ -1,5 +1,7 @@
 import { Parser } from 'htmlparser2';
 
+import { parseTextSpans } from '../content/text-spans';
+
 interface EventLink {
   label: string;
   url: string;
@@ -15,7 +17,6 @@ const HTML_TAG_PATTERN =
   /<\/[a-z][a-z\d]*>|<(a|b|br|div|em|hr|i|img|li|ol|p|span|strong|u|ul)(\s+[\w-]+=[^<>]*|\s*\/?)>/i;
 const LAYOUT_TAG_PATTERN = /<(div|p|table)[\s/>]/i;
 const ENTITY_PATTERN = /&#?\w+;/g;
-const BARE_URL_PATTERN = /https?:\/\/[^\s<>"«»“”]+/gi;
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/]/i;
 
 const HIDDEN_TAGS = new Set(['script', 'style', 'title']);
@@ -127,9 +128,7 @@ function collapseWhitespace(text: string): string {
 }
 
 function findBareLinks(text: string): EventLink[] {
-  return (text.match(BARE_URL_PATTERN) ?? []).map((match) => {
-    // Trailing punctuation belongs to the sentence, except a parenthesis that the URL opened.
-    const url = match.replace(match.includes('(') ? /[.,;:!?'\]]+$/ : /[.,;:!?'\])]+$/, '');
-    return { label: url, url };
-  });
+  return parseTextSpans(text).flatMap((span) =>
+    span.kind === 'url' ? { label: span.url, url: span.url } : [],
+  );
 }

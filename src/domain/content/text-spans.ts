@@ -15,8 +15,8 @@ export type TextSpan =
 
 const MAX_DISPLAYED_URL_LENGTH = 40;
 
-const URL_PATTERN = /https?:\/\/[^\s<>"]+/;
-const CLOSING_PUNCTUATION = new Set('.,;:!?)»”’');
+const URL_PATTERN = /https?:\/\/[^\s<>"«»“”]+/;
+const CLOSING_PUNCTUATION = new Set(".,;:!?)]'’");
 // Ten digits without a hyphen or a dot before the last four may be a meeting id.
 const FULL_NUMBER_SOURCE = `(?<!\\w)${NORTH_AMERICAN_NUMBER_PATTERN.source}(?<=[.·-]\\d{4})(?:${LABELLED_EXTENSION_PATTERN.source})?`;
 /** "call ", "composez le ", "call 988 or " */
