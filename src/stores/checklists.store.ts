@@ -14,8 +14,7 @@ import { createPositionAllocator } from '@/domain/position-allocator';
 import { createChecklistRepository } from '@/services/db/repositories/checklist.repository';
 
 import type { StoreDependencies } from './store-dependencies';
-
-type UndoDeletion = () => Promise<void>;
+import type { UndoAction } from './toasts.store';
 
 export type ChecklistsState = {
   /** Newest first. A checklist or item that a write did not change keeps its identity. */
@@ -25,13 +24,13 @@ export type ChecklistsState = {
   createChecklist: (name: string, template?: ChecklistTemplate) => Promise<string>;
   renameChecklist: (checklistId: string, name: string) => Promise<void>;
   /** Resolves to null when `checklistId` is already deleted. */
-  deleteChecklist: (checklistId: string) => Promise<UndoDeletion | null>;
+  deleteChecklist: (checklistId: string) => Promise<UndoAction | null>;
   addItems: (checklistId: string, texts: readonly string[]) => Promise<void>;
   updateItem: (checklistId: string, itemId: string, changes: ChecklistItemChanges) => Promise<void>;
   moveItem: (checklistId: string, itemId: string, toIndex: number) => Promise<void>;
   uncheckAllItems: (checklistId: string) => Promise<void>;
   /** Resolves to null when `itemId` is already deleted. */
-  deleteItem: (checklistId: string, itemId: string) => Promise<UndoDeletion | null>;
+  deleteItem: (checklistId: string, itemId: string) => Promise<UndoAction | null>;
 };
 
 export function createChecklistsStore({

@@ -5,18 +5,19 @@ import { createPositionAllocator } from '@/domain/position-allocator';
 import { createParcelRepository } from '@/services/db/repositories/parcel.repository';
 
 import type { StoreDependencies } from './store-dependencies';
+import type { UndoAction } from './toasts.store';
 
 export type ParcelsState = {
   /** The most recently sent first. */
   parcels: readonly Parcel[];
   loadParcels: () => Promise<void>;
   addParcel: (fields: ParcelFields) => Promise<void>;
-  /** Replaces the entry with the id of `parcel`, or restores it after a deletion. */
+  /** Inserts `parcel`, or replaces the entry with its id. */
   saveParcel: (parcel: Parcel) => Promise<void>;
-  /** Resolves to the previous status, or to null when nothing changed. */
-  setParcelStatus: (parcelId: string, status: ParcelStatus) => Promise<ParcelStatus | null>;
-  /** Resolves to the deleted entry, or to null when an earlier call deleted it. */
-  deleteParcel: (parcelId: string) => Promise<Parcel | null>;
+  /** Resolves to null when nothing changed. */
+  setParcelStatus: (parcelId: string, status: ParcelStatus) => Promise<UndoAction | null>;
+  /** Resolves to null when `parcelId` is already deleted. */
+  deleteParcel: (parcelId: string) => Promise<UndoAction | null>;
 };
 
 export function createParcelsStore({
@@ -57,14 +58,17 @@ export function createParcelsStore({
         const parcel = findParcel(parcelId);
         if (!parcel || parcel.status === status) return null;
         publishParcel({ ...parcel, status });
-        return parcel.status;
+        return async () => {
+          await get().setParcelStatus(parcelId, parcel.status);
+        };
       },
       async deleteParcel(parcelId) {
         await repository.deleteParcel(parcelId);
         const parcel = findParcel(parcelId);
-        if (parcel) reservePosition(parcel);
+        if (!parcel) return null;
+        reservePosition(parcel);
         set({ parcels: listOtherParcels(parcelId) });
-        return parcel;
+        return () => get().saveParcel(parcel);
       },
     };
   });

@@ -6,7 +6,7 @@ import type { StoreDependencies } from './store-dependencies';
 
 const TOAST_DURATION_MS = 5000;
 
-type UndoAction = () => Promise<void>;
+export type UndoAction = () => Promise<void>;
 
 type Toast = { id: number; message: string; onUndo?: UndoAction };
 

@@ -20,20 +20,17 @@ export function useParcelActions(): ParcelActions {
   const isThrottledRef = useRef(false);
 
   return useMemo(() => {
-    const { saveParcel, setParcelStatus, deleteParcel } = stores.parcels.getState();
+    const { setParcelStatus, deleteParcel } = stores.parcels.getState();
     const { showToast } = stores.toasts.getState();
 
     async function setStatusWithUndo(parcelId: string, status: ParcelStatus): Promise<void> {
-      const previousStatus = await setParcelStatus(parcelId, status);
-      if (!previousStatus) return;
-      showToast(i18n.t(`parcels.statusChanged.${status}`), async () => {
-        await setParcelStatus(parcelId, previousStatus);
-      });
+      const undoChange = await setParcelStatus(parcelId, status);
+      if (undoChange) showToast(i18n.t(`parcels.statusChanged.${status}`), undoChange);
     }
 
     async function deleteWithUndo(parcelId: string): Promise<void> {
-      const deletedParcel = await deleteParcel(parcelId);
-      if (deletedParcel) showToast(i18n.t('parcels.deleted'), () => saveParcel(deletedParcel));
+      const undoDeletion = await deleteParcel(parcelId);
+      if (undoDeletion) showToast(i18n.t('parcels.deleted'), undoDeletion);
     }
 
     return {
