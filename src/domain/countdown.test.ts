@@ -53,7 +53,7 @@ describe('readClock', () => {
     ['days', '2025-01-05T12:00', { direction: 'untilReturn', days: 186 }],
     ['sinceStart', '2025-01-05T12:00', { kind: 'untilStart', days: 5 }],
     ['days', '2025-07-13T12:00', { direction: 'sinceReturn', days: 3 }],
-    ['dhm', '2025-07-13T12:00', { direction: 'sinceReturn', days: 3, hours: 12 }],
+    ['dhm', '2025-07-13T12:00', { days: 3, hours: 12 }],
     ['percent', '2025-07-13T12:00', { percent: 100 }],
     ['sinceStart', '2025-07-13T12:00', { direction: 'sinceStart', days: 184 }],
   ])('in %s mode at %s reads %j', (mode, now, expectedReading) => {

@@ -4,20 +4,11 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { ClockMode, DeploymentDates } from './deployment';
 
-type ClockDirection = 'untilReturn' | 'sinceReturn';
-
 export type ClockReading =
   | { kind: 'today' }
-  | { kind: 'days'; direction: ClockDirection | 'sinceStart'; days: number }
-  | { kind: 'weeksDays'; direction: ClockDirection; weeks: number; days: number }
-  | {
-      kind: 'dhm';
-      direction: ClockDirection;
-      days: number;
-      hours: number;
-      minutes: number;
-      seconds: number;
-    }
+  | { kind: 'days'; direction: 'untilReturn' | 'sinceReturn' | 'sinceStart'; days: number }
+  | { kind: 'weeksDays'; weeks: number; days: number }
+  | { kind: 'dhm'; days: number; hours: number; minutes: number; seconds: number }
   | { kind: 'percent'; percent: number }
   | { kind: 'untilStart'; days: number };
 
@@ -63,12 +54,10 @@ function readTimeToReturn(
   mode: 'days' | 'dhm' | 'weeksDays',
   now: Date,
 ): ClockReading {
-  const direction = now < returnAt ? 'untilReturn' : 'sinceReturn';
   if (mode === 'dhm') {
     const totalSeconds = Math.abs(differenceInSeconds(returnAt, now, { roundingMethod: 'ceil' }));
     return {
       kind: 'dhm',
-      direction,
       days: Math.floor(totalSeconds / secondsInDay),
       hours: Math.floor((totalSeconds % secondsInDay) / secondsInHour),
       minutes: Math.floor((totalSeconds % secondsInHour) / secondsInMinute),
@@ -77,6 +66,7 @@ function readTimeToReturn(
   }
   const days = Math.abs(differenceInCalendarDays(returnAt, now));
   if (days === 0) return { kind: 'today' };
+  const direction = now < returnAt ? 'untilReturn' : 'sinceReturn';
   if (mode === 'days') return { kind: 'days', direction, days };
-  return { kind: 'weeksDays', direction, weeks: Math.floor(days / 7), days: days % 7 };
+  return { kind: 'weeksDays', weeks: Math.floor(days / 7), days: days % 7 };
 }

@@ -1,3 +1,5 @@
+import { isSameYear } from 'date-fns/isSameYear';
+
 import type { CalendarEvent } from './calendar/calendar-event';
 import { getListDate } from './event-schedule';
 import { type LocalDate, parseLocalDate } from './local-date';
@@ -32,7 +34,7 @@ export function buildEventList(
       const isFirst = index === 0;
       const isLast = index === monthEvents.length - 1;
       if (isFirst) {
-        const isCurrentYear = date.getFullYear() === todayDate.getFullYear();
+        const isCurrentYear = isSameYear(date, todayDate);
         items.push({ kind: 'month', key: `month:${month}`, date, isCurrentYear });
       }
       items.push({ kind: 'event', key: `event:${event.id}`, event, date, isFirst, isLast });

@@ -1,4 +1,5 @@
-export type Language = 'en' | 'fr';
+export const LANGUAGES = ['en', 'fr'] as const;
+export type Language = (typeof LANGUAGES)[number];
 export type LanguagePreference = 'system' | Language;
 export type AppearancePreference = 'system' | 'light' | 'dark';
 

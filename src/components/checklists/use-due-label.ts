@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 
 import { type ChecklistItem, isItemOverdue } from '@/domain/checklist';
@@ -15,7 +16,7 @@ export function useDueLabel(item: ChecklistItem): DueLabel | null {
   if (!item.dueDate) return null;
 
   const dueAt = parseLocalDate(item.dueDate);
-  const isCurrentYear = dueAt.getFullYear() === parseLocalDate(today).getFullYear();
+  const isCurrentYear = isSameYear(dueAt, parseLocalDate(today));
   const date = formatDate(dueAt, isCurrentYear ? 'monthDay' : 'fullDate');
   const remainingDayCount = countDaysBetween(today, item.dueDate);
 

@@ -1,4 +1,5 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { isSameYear } from 'date-fns/isSameYear';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,11 @@ import { useWrite } from '@/hooks/use-write';
 
 import { ClockFace } from './clock-face';
 import { useLocalizedTitle } from './use-localized-title';
-import { useReadingText } from './use-reading-text';
+import { joinFigures, useReadingText } from './use-reading-text';
 
 const MODE_CHANGE_ANIMATION = FadeIn.duration(200);
 
-/** The only component that subscribes to the exact time, so a tick re-renders nothing else. */
+/** The only component on Home that subscribes to the exact time, so a tick re-renders nothing else. */
 export function Clock({ deployment }: { deployment: Deployment }): ReactElement | null {
   const { startAt, returnAt, clockMode } = deployment;
   const { t } = useTranslation();
@@ -39,13 +40,13 @@ export function Clock({ deployment }: { deployment: Deployment }): ReactElement 
   const { figures, summary } = formatReading(reading);
   const hasReturned = returnAt !== null && now >= returnAt;
   const heading = hasReturned ? t('clock.welcomeHome') : localizeTitle(deployment.title);
-  const isThisYear = referenceDate.getFullYear() === now.getFullYear();
+  const isThisYear = isSameYear(referenceDate, now);
   const dateText = formatDate(referenceDate, isThisYear ? 'weekdayMonthDay' : 'fullDate');
   const daysUntilStart =
     reading.kind === 'untilStart' ? null : countDaysUntilStart(deployment, now);
   const departureText =
     daysUntilStart === null ? null : t('clock.leavesIn', { count: daysUntilStart });
-  const spokenReading = figures.map(({ value, unit }) => `${value} ${unit}`).join(', ') || summary;
+  const spokenReading = joinFigures(figures) || summary;
 
   return (
     <Touchable

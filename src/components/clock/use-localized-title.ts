@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ROLES } from '@/domain/deployment';
-import type { Language } from '@/domain/preferences';
-
-const LANGUAGES: Language[] = ['en', 'fr'];
+import { LANGUAGES } from '@/domain/preferences';
 
 /**
  * Returns a function that translates a default title, which is stored in the language in use when

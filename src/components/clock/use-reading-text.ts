@@ -12,6 +12,10 @@ export type ReadingText = {
   summary: string;
 };
 
+export function joinFigures(figures: ClockFigure[]): string {
+  return figures.map(({ value, unit }) => `${value} ${unit}`).join(', ');
+}
+
 /** Returns the function that words a clock reading in the current language. */
 export function useReadingText(): (reading: ClockReading) => ReadingText {
   const { t } = useTranslation();
@@ -26,10 +30,6 @@ export function useReadingText(): (reading: ClockReading) => ReadingText {
       value: String(count).padStart(digitCount, '0'),
       unit: t(`clock.units.${unit}`, { count }),
     };
-  }
-
-  function joinFigures(figures: ClockFigure[]): string {
-    return figures.map(({ value, unit }) => `${value} ${unit}`).join(', ');
   }
 
   return (reading) => {

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Text } from '@/components/ui/text';
 import { buildMailtoUrl } from '@/domain/contact-mail';
-import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useCopyText } from '@/hooks/use-copy-text';
-import type { ComposeResult } from '@/stores/contact.store';
+import { useOpenExternally } from '@/hooks/use-open-externally';
+import type { ComposeResult } from '@/services/contact/mail.service';
 import type { MailMessage } from '@/types/mail';
 
 type ComposeResultSheetsProps = {
@@ -27,8 +27,7 @@ export function ComposeResultSheets({
   onClose,
 }: ComposeResultSheetsProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
-  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const openMailApp = useOpenExternally(t('contact.unavailable.noOtherApp'));
   const copyText = useCopyText();
 
   // Android opens a mail app that has no account too, so both sheets offer the address.
@@ -37,11 +36,6 @@ export function ComposeResultSheets({
     icon: Copy,
     onPress: () => copyText(mail.recipient, t('contact.addressCopied')),
   };
-
-  async function openMailtoUrl(): Promise<void> {
-    const isOpened = await system.openUrl(buildMailtoUrl(mail));
-    if (!isOpened) showToast(t('contact.unavailable.noOtherApp'));
-  }
 
   return (
     <>
@@ -59,7 +53,7 @@ export function ComposeResultSheets({
           {
             label: t('contact.unavailable.tryAnotherApp'),
             icon: ExternalLink,
-            onPress: () => void openMailtoUrl(),
+            onPress: () => openMailApp(buildMailtoUrl(mail)),
           },
         ]}
         cancelLabel={t('common.close')}

@@ -8,10 +8,10 @@ import { AnnouncedBanner } from '@/components/ui/announced-banner';
 import { TextField } from '@/components/ui/text-field';
 import { getMessageLength, MAX_MESSAGE_LENGTH } from '@/domain/contact-form';
 import { buildContactMail } from '@/domain/contact-mail';
-import { useAppStore } from '@/hooks/use-application';
+import { useAdapters, useAppStore } from '@/hooks/use-application';
 import { useFormatters } from '@/hooks/use-formatters';
 import { usePendingAction } from '@/hooks/use-pending-action';
-import type { ComposeResult } from '@/stores/contact.store';
+import { composeMail, type ComposeResult } from '@/services/contact/mail.service';
 
 import { ClearDraftButton } from './clear-draft-button';
 import { ComposeResultSheets } from './compose-result-sheets';
@@ -23,7 +23,7 @@ export function ContactScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { contactAddress, contactName } = useAppStore('content', (state) => state.content);
-  const composeMail = useAppStore('contact', (state) => state.composeMail);
+  const adapters = useAdapters();
   const [composeResult, setComposeResult] = useState<ComposeResult | null>(null);
   const { form, hasSaveFailed, persistDraft, clearDraft } = useContactForm();
   const { control, handleSubmit } = form;
@@ -37,7 +37,7 @@ export function ContactScreen(): ReactElement {
     handleSubmit(async () => {
       // The operating system can terminate this process while the mail app is in the foreground.
       await persistDraft();
-      setComposeResult(await composeMail(mail));
+      setComposeResult(await composeMail(adapters.mail, mail));
     }),
   );
 

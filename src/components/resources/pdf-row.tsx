@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -93,7 +93,7 @@ export function PdfRow({ source, onDownload, onUpdate, onRemove }: PdfRowProps):
         )}
         {isSaved && !isActive && (
           <IconButton
-            icon={Trash}
+            icon={Trash2}
             iconSize={20}
             color="muted-foreground"
             label={`${t('resources.remove.action')}, ${title}`}

@@ -59,7 +59,6 @@ export function PdfViewerScreen({ title, fileName, onError }: PdfViewerScreenPro
     >
       <PdfView
         uri={pdfFiles.getFileUri(fileName)}
-        title={title}
         scale={requestedScale}
         maxScale={MAX_SCALE}
         onLoad={setPageCount}

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +40,7 @@ export function useDownloadRemoval(): DownloadRemoval {
         actions={[
           {
             label: t('resources.remove.action'),
-            icon: Trash,
+            icon: Trash2,
             variant: 'destructive',
             onPress: () => void confirmRemoval(),
           },

@@ -6,14 +6,18 @@ import { StackHeader } from '@/components/layout/screen-header';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import type { AppearancePreference, LanguagePreference } from '@/domain/preferences';
+import {
+  type AppearancePreference,
+  type LanguagePreference,
+  LANGUAGES,
+} from '@/domain/preferences';
 
 import { ContentSection } from './content-section';
 import { DataSection } from './data-section';
 import { ReminderSection } from './reminder-section';
 import { usePreference } from './use-preference';
 
-const LANGUAGES: LanguagePreference[] = ['system', 'en', 'fr'];
+const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', ...LANGUAGES];
 const APPEARANCES: AppearancePreference[] = ['system', 'light', 'dark'];
 
 export function SettingsScreen(): ReactElement {
@@ -28,7 +32,7 @@ export function SettingsScreen(): ReactElement {
         <Section title={t('settings.language.title')}>
           <SegmentedControl
             label={t('settings.language.title')}
-            options={LANGUAGES.map((value) => ({
+            options={LANGUAGE_PREFERENCES.map((value) => ({
               value,
               label: t(`settings.language.options.${value}`),
             }))}
