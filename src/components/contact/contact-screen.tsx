@@ -67,7 +67,7 @@ export function ContactScreen(): ReactElement {
           icon={CircleAlert}
           tone="destructive"
           message={t('contact.draft.saveFailed')}
-          action={{ label: t('common.retry'), onPress: () => void persistDraft() }}
+          action={{ label: t('common.tryAgain'), onPress: () => void persistDraft() }}
         />
       )}
       <TextField

@@ -16,7 +16,9 @@ export function SavedContentNotice({ onRetry }: { onRetry: () => Promise<unknown
     <Banner
       icon={CloudOff}
       message={t('common.showingSavedContent')}
-      action={feedUrl ? { label: t('common.retry'), onPress: startAction, isPending } : undefined}
+      action={
+        feedUrl ? { label: t('common.tryAgain'), onPress: startAction, isPending } : undefined
+      }
     />
   );
 }

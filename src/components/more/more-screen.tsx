@@ -18,7 +18,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 
 const DESTINATION_GROUPS = [
-  [{ name: 'help', titleKey: 'home.features.help', icon: LifeBuoy }],
+  [{ name: 'help', titleKey: 'help.title', icon: LifeBuoy }],
   [
     { name: 'resources', titleKey: 'home.features.resources', icon: BookOpen },
     { name: 'offices', titleKey: 'home.features.offices', icon: MapPin },

@@ -64,7 +64,8 @@ export const clock = {
   delete: {
     action: 'Delete deployment',
     title: 'Delete this deployment?',
-    message: 'Its dates and photo will be removed. Your checklists and parcels stay.',
+    message:
+      'Its dates, its photo and your role will be removed. Your checklists and parcels stay.',
   },
   errors: {
     titleRequired: 'Enter a title',

@@ -6,7 +6,6 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  retry: 'Retry',
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',

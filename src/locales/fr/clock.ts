@@ -66,7 +66,8 @@ export const clock: typeof english = {
   delete: {
     action: 'Supprimer le déploiement',
     title: 'Supprimer ce déploiement?',
-    message: 'Ses dates et sa photo seront retirées. Vos listes et vos colis seront conservés.',
+    message:
+      'Ses dates, sa photo et votre rôle seront retirés. Vos listes et vos colis seront conservés.',
   },
   errors: {
     titleRequired: 'Entrez un titre',

@@ -8,7 +8,6 @@ export const common: typeof english = {
   delete: 'Supprimer',
   dismiss: 'Masquer',
   done: 'Terminé',
-  retry: 'Réessayer',
   save: 'Enregistrer',
   tryAgain: 'Réessayer',
   undo: 'Annuler',

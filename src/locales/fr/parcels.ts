@@ -13,7 +13,7 @@ export const parcels: typeof english = {
     received: 'Marqué comme reçu',
     lost: 'Marqué comme perdu',
   },
-  markReceived: 'Marquer reçu',
+  markReceived: 'Marquer comme reçu',
   copyTrackingNumber: 'Copier le numéro de repérage',
   trackingNumberCopied: 'Numéro de repérage copié',
   sentDaysAgo_zero: 'Envoyé aujourd’hui',
