@@ -96,7 +96,7 @@ test('using every screen contacts only the app and the feed server', async ({ pa
 test('no request carries typed text, a date, a position or an id', async ({ page }) => {
   const requests = await recordRequests(page);
 
-  // A browser adds the page's address as Referer. A phone sends none.
+  // A browser adds the page's URL as Referer. A phone sends none.
   const payloads = requests.map((request) =>
     JSON.stringify([request.url(), { ...request.headers(), referer: '' }, request.postData()]),
   );

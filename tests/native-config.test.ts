@@ -156,7 +156,7 @@ test('every referenced asset exists', () => {
   expect(assetPaths.filter((assetPath) => !existsSync(assetPath))).toEqual([]);
 });
 
-test('a release build fails on a feed address without HTTPS', () => {
+test('a release build fails on a feed URL without HTTPS', () => {
   expect(() => introspectReleaseConfig('http://centre.example/app')).toThrow(
     'EXPO_PUBLIC_FEED_URL must start with "https://"',
   );

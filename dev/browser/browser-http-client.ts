@@ -4,7 +4,7 @@ import type { HttpClient } from '@/types/http';
 import { assertOnline, type SimulatedDevice } from '../fakes/simulated-device';
 import { addScenarioToUrl } from '../feed-server/server-scenarios';
 
-/** Returns the address to request for `url` on `device`. Throws while `device` is offline. */
+/** Returns the URL to request for `url` on `device`. Throws while `device` is offline. */
 export function resolveRequestUrl(device: SimulatedDevice, url: string): string {
   assertOnline(device);
   return addScenarioToUrl(url, device.getState().serverScenario);

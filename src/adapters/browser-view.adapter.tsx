@@ -17,7 +17,7 @@ import { WebView } from 'react-native-webview';
 
 import type { BrowserViewProps } from '@/types/browser-view';
 
-// The library hands an address outside this list to the system without calling our callback.
+// The library hands a URL outside this list to the system without calling our callback.
 const ALL_ORIGINS = ['*'];
 
 /** On Android, `incognito` deletes cookies only at mount, so those of the last visit stay on disk. */

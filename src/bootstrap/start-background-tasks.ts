@@ -3,7 +3,7 @@ import { startReminderSync } from '@/services/reminders/reminder-sync.service';
 import type { Application, Stores } from '@/types/application';
 
 async function refreshStaleFeeds({ content, events }: Stores): Promise<void> {
-  // The content feed names the calendar's address.
+  // The content feed names the calendar's URL.
   await content.getState().refreshStaleContent();
   await events.getState().refreshStaleEvents();
 }

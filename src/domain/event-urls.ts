@@ -1,4 +1,4 @@
-/** Returns the address to fetch or copy: a `webcal:` calendar is served over HTTPS. */
+/** Returns the URL to fetch or copy: a `webcal:` calendar is served over HTTPS. */
 export function toDownloadUrl(calendarFeedUrl: string): string {
   return calendarFeedUrl.replace(/^webcal:/i, 'https:');
 }

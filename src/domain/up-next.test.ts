@@ -48,7 +48,7 @@ test('a deadline in over three weeks is left out', () => {
   expect(selectEntries({ deadlines: [{ date: '2025-04-23' }] })).toEqual([]);
 });
 
-test('an event that began on an earlier day gives way to the next one', () => {
+test('an event that began on an earlier day is skipped', () => {
   const upcomingEvents = [buildAllDayEvent('2025-03-01'), buildAllDayEvent('2025-04-05')];
 
   expect(selectEntries({ upcomingEvents })).toMatchObject([{ date: '2025-04-05' }]);

@@ -46,7 +46,7 @@ test.each([
   ['mailto:hello@centre.example', 'system'],
   ['intent://site.example', 'blocked'],
   ['file:///documents/guide.pdf', 'blocked'],
-  ['not an address', 'blocked'],
+  ['not a URL', 'blocked'],
 ])('getLinkTarget maps %s to %s', (url, expectedTarget) => {
   expect(getLinkTarget(url, FEED_URL)).toBe(expectedTarget);
 });

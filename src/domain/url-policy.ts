@@ -4,7 +4,7 @@ type LinkTarget = 'browser' | 'pdf' | 'system' | 'blocked';
 // The feed drops the last three, but a web page or a PDF can link to a help line with them.
 const SYSTEM_PROTOCOLS = new Set(['http:', 'tel:', 'sms:', 'mailto:']);
 
-/** The app itself loads only `https:` addresses and those on the origin of `feedUrl`. */
+/** The app itself loads only `https:` URLs and those on the origin of `feedUrl`. */
 export function canLoadUrl(url: string, feedUrl: string | null): boolean {
   if (!URL.canParse(url)) return false;
   const { protocol, origin } = new URL(url);

@@ -29,7 +29,7 @@ export function useOpenLink(): (url: string, method?: NavigationMethod) => void 
   return (url, method = 'navigate') => {
     const { resources } = stores.content.getState().content;
     const downloads = stores.downloads.getState();
-    // The feed can declare a PDF whose address has no ".pdf" extension.
+    // The feed can declare a PDF whose URL has no ".pdf" extension.
     const knownPdf = listPdfSources(resources, downloads, adapters.feedUrl).find(
       (source) => source.url === url,
     );

@@ -98,7 +98,7 @@ test('a tip that is removed and returns edited is still read', async () => {
   expect(stores.tips.getState().readTipIds).toContain('tip-1');
 });
 
-test('a build without a feed address makes no request', async () => {
+test('a build without a feed URL makes no request', async () => {
   const phone = await createTestPhone();
   const { stores } = await startApplication(phone);
 

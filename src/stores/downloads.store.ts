@@ -21,7 +21,7 @@ export type DownloadsState = {
   /** The PDFs outside the feed whose links the user has opened since launch. */
   linkedPdfs: ReadonlyMap<string, PdfSource>;
   loadDownloads: () => Promise<void>;
-  /** Adds `url` to `linkedPdfs`. The viewer's route takes the result's id, never an address. */
+  /** Adds `url` to `linkedPdfs`. The viewer's route takes the result's id, never a URL. */
   addLinkedPdf: (url: string) => PdfSource;
   /** Never rejects: a failure shows a toast. `isConfirmed` permits a large cellular download. */
   downloadPdfs: (sources: readonly PdfSource[], isConfirmed?: boolean) => Promise<DownloadResult>;

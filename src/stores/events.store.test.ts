@@ -41,13 +41,13 @@ async function createEventsFixture(calendarFeedUrl = CALENDAR_URL) {
 }
 
 describe('requests', () => {
-  test('fetches a webcal address over HTTPS', async () => {
+  test('fetches a webcal URL over HTTPS', async () => {
     const { listRequests } = await createEventsFixture('webcal://calendar.example/centre.ics');
 
     expect(listRequests()).toEqual([CALENDAR_URL]);
   });
 
-  test('does not fetch an HTTP address on another origin', async () => {
+  test('does not fetch an HTTP URL on another origin', async () => {
     const { listRequests, getState } = await createEventsFixture('http://calendar.example/a.ics');
 
     expect(listRequests()).toEqual([]);
@@ -149,7 +149,7 @@ describe('responses', () => {
 });
 
 describe('a change of calendarFeedUrl', () => {
-  test('requests the new address at once', async () => {
+  test('requests the new URL at once', async () => {
     const { publishCalendarUrl, listRequests } = await createEventsFixture();
 
     await publishCalendarUrl(OTHER_URL);
@@ -165,7 +165,7 @@ describe('a change of calendarFeedUrl', () => {
     expect(listRequests()).toEqual([CALENDAR_URL]);
   });
 
-  test('discards a late response from the previous address', async () => {
+  test('discards a late response from the previous URL', async () => {
     const { httpClient, getState, publishCalendarUrl, listTitles } = await createEventsFixture();
     const resolveResponse = jest.fn();
     httpClient.setResponse(
@@ -182,7 +182,7 @@ describe('a change of calendarFeedUrl', () => {
     expect(listTitles()).toEqual(['Skating']);
   });
 
-  test('deletes the stored events when the address is removed', async () => {
+  test('deletes the stored events when the URL is removed', async () => {
     const { getState, publishCalendarUrl, listTitles } = await createEventsFixture();
 
     await publishCalendarUrl(undefined);

@@ -17,7 +17,7 @@ export type EventsState = {
   fetchedAt: Date | null;
   hasRefreshFailed: boolean;
   loadEvents: () => Promise<void>;
-  /** Never rejects. Concurrent calls for one address share one request. */
+  /** Never rejects. Concurrent calls for one URL share one request. */
   refreshEvents: () => Promise<void>;
   refreshStaleEvents: () => Promise<void>;
 };
@@ -42,7 +42,7 @@ export function createEventsStore({
   async function downloadCalendar(sourceUrl: string): Promise<void> {
     const fetchedAt = adapters.system.getNow();
     const events = await fetchCalendarEvents(adapters, sourceUrl, fetchedAt);
-    // The address can change during the request, and the newer one's response can arrive first.
+    // The URL can change during the request, and the newer one's response can arrive first.
     if (sourceUrl !== getCalendarUrl()) return;
     await repository.saveCalendar({ events, sourceUrl, fetchedAt });
     store.setState({ events, sourceUrl, fetchedAt, hasRefreshFailed: false });

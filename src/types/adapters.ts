@@ -17,7 +17,7 @@ import type { SystemAdapter } from './system';
 /** Everything that the app needs from a device. The entry point supplies it. */
 export type Adapters = {
   appVersion: string;
-  /** The address of content.json, or null in a build without a feed. */
+  /** The URL of content.json, or null in a build without a feed. */
   feedUrl: string | null;
   system: SystemAdapter;
   openSqlConnection: () => Promise<SqlConnection>;

@@ -1,6 +1,6 @@
 import { assertOnline, type SimulatedDevice } from '@dev/fakes/simulated-device';
 
-/** An `HttpClient` that answers from `setResponse` and rejects for any other address. */
+/** An `HttpClient` that answers from `setResponse` and rejects for any other URL. */
 export function createTestHttpClient(device: SimulatedDevice) {
   const bodies = new Map<string, string | Error | Promise<string>>();
   const contentLengths = new Map<string, number>();

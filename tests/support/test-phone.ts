@@ -26,7 +26,7 @@ export type TestPhoneOptions = SampleDataOptions & {
   /** Starts with an empty database, before onboarding. */
   isFreshInstall?: boolean;
   device?: Partial<DeviceSettings>;
-  /** The document served at FEED_URL. Without one the build has no feed address. */
+  /** The document served at FEED_URL. Without one the build has no feed URL. */
   feed?: object;
 };
 

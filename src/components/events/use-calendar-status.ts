@@ -10,7 +10,7 @@ export function useCalendarStatus(): CalendarStatus {
   const contentState = useAppStore('content', (state) => state);
   const eventsState = useAppStore('events', (state) => state);
   const { calendarFeedUrl } = contentState.content;
-  // Until the content feed has arrived once, the calendar's address is unknown, not absent.
+  // Until the content feed has arrived once, the calendar's URL is unknown, not absent.
   const isAwaitingContent = feedUrl !== null && contentState.fetchedAt === null;
 
   if (eventsState.fetchedAt) return 'ready';

@@ -84,7 +84,7 @@ describe('map', () => {
   });
 
   test.each([{ canLoadMapTiles: false }, { connectionType: 'offline' }] as const)(
-    'leaves the list alone with %j',
+    'shows only the list with %j',
     async (device) => {
       await launchApp({ url: '/offices', device });
 

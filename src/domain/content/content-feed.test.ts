@@ -120,7 +120,7 @@ test('French falls back to the base text, field by field', () => {
   });
 });
 
-test('a relative address resolves against the feed', () => {
+test('a relative URL resolves against the feed', () => {
   const feed = parseFeed({ calendarFeedUrl: './calendar.ics' });
 
   expect(resolveFeedUrls(feed, FEED_URL).calendarFeedUrl).toBe(

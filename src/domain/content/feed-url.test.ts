@@ -12,10 +12,10 @@ test.each([undefined, ''])('%j means no feed', (setting) => {
   expect(buildFeedUrl(setting, true)).toBeNull();
 });
 
-test('a release refuses an http address', () => {
+test('a release refuses an http URL', () => {
   expect(() => buildFeedUrl('http://centre.example', true)).toThrow('must start with "https://"');
 });
 
-test('a development build accepts an http address', () => {
+test('a development build accepts an http URL', () => {
   expect(buildFeedUrl('http://localhost:8082', false)).toBe('http://localhost:8082/content.json');
 });

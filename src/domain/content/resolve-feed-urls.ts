@@ -1,7 +1,7 @@
 import type { ContentFeed } from './content-feed';
 import type { Resource } from './item-schemas';
 
-/** Resolves the resource and calendar addresses of `feed` against `feedUrl`. */
+/** Resolves the resource and calendar URLs of `feed` against `feedUrl`. */
 export function resolveFeedUrls(feed: ContentFeed, feedUrl: string): ContentFeed {
   const resolveUrl = (url: string): string => new URL(url, feedUrl).href;
 

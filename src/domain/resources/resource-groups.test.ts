@@ -24,7 +24,7 @@ test('groups by category in the order of first appearance', () => {
   ]);
 });
 
-test('lists a PDF at a forbidden address as a link', () => {
+test('lists a PDF at a forbidden URL as a link', () => {
   const resources = [buildResource({ url: 'http://site.example/guide.pdf' })];
 
   expect(summarizeGroups(groupResources(resources, new Map(), null))).toEqual([

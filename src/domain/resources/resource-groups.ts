@@ -9,7 +9,7 @@ export type ResourceEntry =
 /** `category` is null for the saved PDFs that the feed does not list. */
 export type ResourceGroup = { category: string | null; entries: ResourceEntry[] };
 
-/** False for a PDF at an address that the app may not load, which opens in the system browser. */
+/** False for a PDF at a URL that the app may not load, which opens in the system browser. */
 function isDownloadable(resource: Resource, feedUrl: string | null): boolean {
   return resource.kind === 'pdf' && canLoadUrl(resource.url, feedUrl);
 }

@@ -6,7 +6,7 @@ import { canLoadUrl } from '@/domain/url-policy';
 import { logError } from '@/lib/logger';
 import type { Adapters } from '@/types/adapters';
 
-/** Rejects when the address is not allowed, the request fails or its body is not a calendar. */
+/** Rejects when the URL is not allowed, the request fails or its body is not a calendar. */
 export async function fetchCalendarEvents(
   { httpClient, feedUrl }: Pick<Adapters, 'httpClient' | 'feedUrl'>,
   calendarFeedUrl: string,
