@@ -5,15 +5,22 @@ import { launchApp, pickDateTime, tapControl } from './support/app';
 const LIGHT_FOREGROUND = 'rgb(22, 32, 28)';
 const DARK_FOREGROUND = 'rgb(237, 240, 236)';
 
-test('the dark appearance overrides a light phone and survives a reload', async ({ page }) => {
+test('the dark appearance overrides a light phone', async ({ page }) => {
   await launchApp(page, { url: '/settings' });
-  const title = page.getByRole('heading', { name: 'Settings' });
 
   await tapControl(page, 'Dark', 'radio');
-  await expect(title).toHaveCSS('color', DARK_FOREGROUND);
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', DARK_FOREGROUND);
+});
+
+test('the chosen appearance survives a reload', async ({ page }) => {
+  await launchApp(page, { url: '/settings' });
+  await tapControl(page, 'Dark', 'radio');
+  await page.getByRole('radio', { name: 'Dark', checked: true }).waitFor();
+
   await page.reload();
 
-  await expect(title).toHaveCSS('color', DARK_FOREGROUND);
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', DARK_FOREGROUND);
 });
 
 test('the phone appearance follows the system again', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   launchAppOn,
   restartApp,
   tapControl,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
 import { createTestPhone } from '@tests/support/test-phone';
@@ -82,6 +83,6 @@ describe('onboarding', () => {
 
     await tapControl(buttonName);
 
-    expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+    expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
   });
 });

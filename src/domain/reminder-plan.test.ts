@@ -1,3 +1,4 @@
+import { buildDates } from '@tests/support/deployment-dates';
 import { addDays } from 'date-fns/addDays';
 
 import { NO_DATES } from './deployment';
@@ -6,10 +7,6 @@ import { toLocalDate } from './local-date';
 import { buildReminderPlan } from './reminder-plan';
 
 const NOW = new Date('2025-01-01T12:00');
-
-function buildDates(startAt: string, returnAt: string) {
-  return { startAt: new Date(startAt), returnAt: new Date(returnAt) };
-}
 
 function buildPlan(overrides = {}) {
   return buildReminderPlan({

@@ -12,10 +12,16 @@ test.each([
   expect(getFirstOccurrence('19:00', new Date(startsAt))).toEqual(new Date(expectedOccurrence));
 });
 
-test('daily occurrences exclude a time that has passed and stop at endsAt', () => {
+test('daily occurrences exclude a time that has passed', () => {
   expect(
-    listDailyOccurrences('19:00', new Date('2025-04-01T20:00'), new Date('2025-04-04T12:00')),
-  ).toEqual([new Date('2025-04-02T19:00'), new Date('2025-04-03T19:00')]);
+    listDailyOccurrences('19:00', new Date('2025-04-01T20:00'), new Date('2025-04-04T12:00'))[0],
+  ).toEqual(new Date('2025-04-02T19:00'));
+});
+
+test('daily occurrences stop at endsAt', () => {
+  expect(
+    listDailyOccurrences('19:00', new Date('2025-04-01T12:00'), new Date('2025-04-03T12:00')),
+  ).toEqual([new Date('2025-04-01T19:00'), new Date('2025-04-02T19:00')]);
 });
 
 test('daily occurrences keep their local time across daylight saving time', () => {

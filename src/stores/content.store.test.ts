@@ -1,7 +1,5 @@
 import { buildFeed, buildTip, FEED_URL } from '@tests/support/build-feed';
-import { createTestPhone, startApplication } from '@tests/support/test-phone';
-
-const HOUR_MS = 3_600_000;
+import { advanceClock, createTestPhone, startApplication } from '@tests/support/test-phone';
 
 /** Starts an app that has stored version 3 of the feed. */
 async function createFixture() {
@@ -17,10 +15,7 @@ async function createFixture() {
       phone.adapters.httpClient.setResponse(FEED_URL, JSON.stringify(feed));
       return content.getState().refreshContent();
     },
-    moveClock: (hourCount) =>
-      phone.device.setState(({ clockOffsetMs }) => ({
-        clockOffsetMs: clockOffsetMs + hourCount * HOUR_MS,
-      })),
+    advanceClock: (hourCount: number) => advanceClock(phone, hourCount),
   };
 }
 
@@ -50,8 +45,8 @@ test('a lower version clears an earlier failure', async () => {
 });
 
 test('a lower version stores the time of the check', async () => {
-  const { phone, refreshWith, moveClock } = await createFixture();
-  moveClock(48);
+  const { phone, refreshWith, advanceClock } = await createFixture();
+  advanceClock(48);
 
   await refreshWith(buildFeed({ version: 2 }));
 
@@ -64,8 +59,8 @@ test.each([
   [25, 2],
   [-1, 2],
 ])('%d hours after a check, the request count is %d', async (hourCount, expectedCount) => {
-  const { phone, content, moveClock } = await createFixture();
-  moveClock(hourCount);
+  const { phone, content, advanceClock } = await createFixture();
+  advanceClock(hourCount);
 
   await content.getState().refreshStaleContent();
 

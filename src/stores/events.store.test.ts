@@ -1,10 +1,9 @@
 import { buildCalendar, buildEvent } from '@tests/support/build-calendar';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
-import { createTestPhone, startApplication } from '@tests/support/test-phone';
+import { advanceClock, createTestPhone, startApplication } from '@tests/support/test-phone';
 
 const CALENDAR_URL = 'https://calendar.example/centre.ics';
 const OTHER_URL = 'https://calendar.example/other.ics';
-const HOUR_MS = 3_600_000;
 
 function buildTitledCalendar(title: string, ...lines: string[]) {
   return buildCalendar(buildEvent(`SUMMARY:${title}`, 'DTSTART:20250410T140000Z', ...lines));
@@ -26,10 +25,7 @@ async function createEventsFixture(calendarFeedUrl = CALENDAR_URL) {
     getState: events.getState,
     listTitles: () => events.getState().events.map(({ title }) => title),
     listRequests: () => httpClient.requestedUrls.filter((url) => url.endsWith('.ics')),
-    advanceClock: (hourCount: number) =>
-      phone.device.setState(({ clockOffsetMs }) => ({
-        clockOffsetMs: clockOffsetMs + hourCount * HOUR_MS,
-      })),
+    advanceClock: (hourCount: number) => advanceClock(phone, hourCount),
     publishCalendarUrl: (url?: string) => {
       httpClient.setResponse(
         FEED_URL,

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { changeDevice, launchApp, resumeApp, tapControl } from '@tests/support/app-driver';
+import {
+  changeDevice,
+  launchApp,
+  resumeApp,
+  tapControl,
+  WRITE_FAILED_MESSAGE,
+} from '@tests/support/app-driver';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
 import { listItemTexts, swipeRow } from '@tests/support/checklist-driver';
 
@@ -74,5 +80,5 @@ test('a failed copy shows a message', async () => {
 
   await tapControl('Use this checklist');
 
-  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
 });

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pickDate, selectTab, tapControl, typeText } from '@tests/support/app-driver';
+import {
+  doubleTapControl,
+  launchApp,
+  pickDate,
+  selectTab,
+  tapControl,
+  typeText,
+  WRITE_FAILED_MESSAGE,
+} from '@tests/support/app-driver';
 import { listItemTexts } from '@tests/support/checklist-driver';
-import { launchChecklist, WRITE_FAILED_MESSAGE } from '@tests/support/checklist-fixture';
+import { launchChecklist } from '@tests/support/checklist-fixture';
 import { launchEvents } from '@tests/support/event-fixture';
 import { listActivities } from '@tests/support/test-phone';
 import { screen as routerScreen } from 'expo-router/testing-library';
@@ -9,7 +17,6 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 import {
   CHECKLIST,
   CHECKLIST_MENU,
-  doubleTapControl,
   ITEM_FORM,
   ITEM_MENU,
   launchWithRecords,

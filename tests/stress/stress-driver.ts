@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, tapControl } from '@tests/support/app-driver';
+import { launchApp, tapControl } from '@tests/support/app-driver';
 import { buildFeed, buildTip } from '@tests/support/build-feed';
 import { buildResource } from '@tests/support/build-resource';
 
@@ -18,14 +17,4 @@ export function launchWithRecords(url: string, options = {}) {
 
 export async function tapControls(names: (string | RegExp)[]) {
   for (const name of names) await tapControl(name);
-}
-
-/** Delivers both taps before the next render. */
-export async function doubleTapControl(name: string | RegExp) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await advanceTime(0);
 }

@@ -6,9 +6,9 @@ import {
   sendEvent,
   tapControl,
   typeText,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { swipeRow } from '@tests/support/checklist-driver';
-import { WRITE_FAILED_MESSAGE } from '@tests/support/checklist-fixture';
 
 import {
   CHECKLIST,

@@ -6,6 +6,8 @@ import { ApplicationProvider } from '@/bootstrap/application-provider';
 
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from './test-phone';
 
+export const WRITE_FAILED_MESSAGE = 'Couldn’t save that – try again';
+
 /** Advances the fake timers and runs everything that becomes due, pending promises included. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -57,6 +59,16 @@ export async function sendEvent(element, eventName: string, ...eventArguments) {
 
 export async function tapControl(name: string | RegExp, role = 'button') {
   await sendEvent(screen.getByRole(role, { name }), 'press');
+}
+
+/** Delivers both taps before the next render. */
+export async function doubleTapControl(name: string | RegExp, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime(0);
 }
 
 export async function selectTab(name: string) {

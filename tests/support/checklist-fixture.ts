@@ -1,7 +1,6 @@
 import { launchAppOn, tapControl } from './app-driver';
 import { createTestPhone, startApplication } from './test-phone';
 
-export const WRITE_FAILED_MESSAGE = 'Couldn’t save that – try again';
 export const SPECIAL_TEXT = `🎁 "Sam's" <b>{{text}}</b> $t(x)'); DROP TABLE checklists`;
 
 export async function launchChecklist(texts = ['Milk', 'Eggs', 'Tea']) {

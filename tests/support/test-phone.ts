@@ -6,6 +6,7 @@ import {
 } from '@dev/fakes/simulated-device';
 import { applyStorageLimit } from '@dev/fakes/storage-limit';
 import { insertSampleData, type SampleDataOptions } from '@dev/sample-data/insert-sample-data';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { createApplication } from '@/bootstrap/create-application';
 import { createI18n } from '@/bootstrap/create-i18n';
@@ -69,6 +70,13 @@ export async function createTestPhone({
 /** Runs the startup sequence without screens or background tasks, for tests of stores and services. */
 export function startApplication(phone: TestPhone) {
   return createApplication(phone.adapters, createI18n('en'));
+}
+
+/** Moves the clock of `phone` by `hourCount`, and runs no timer. */
+export function advanceClock(phone: TestPhone, hourCount: number) {
+  phone.device.setState(({ clockOffsetMs }) => ({
+    clockOffsetMs: clockOffsetMs + hourCount * millisecondsInHour,
+  }));
 }
 
 /** Returns the details of what the app handed to the operating system, oldest first. */

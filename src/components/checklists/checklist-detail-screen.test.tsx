@@ -1,18 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   changeDevice,
+  doubleTapControl,
   sendEvent,
   tapControl,
   typeText,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { listItemTexts, swipeRow } from '@tests/support/checklist-driver';
-import {
-  WRITE_FAILED_MESSAGE,
-  SPECIAL_TEXT,
-  launchChecklist,
-  chooseMenuAction,
-} from '@tests/support/checklist-fixture';
+import { SPECIAL_TEXT, launchChecklist, chooseMenuAction } from '@tests/support/checklist-fixture';
 import { listActivities } from '@tests/support/test-phone';
 
 describe('adding items', () => {
@@ -26,13 +22,16 @@ describe('adding items', () => {
     expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('');
   });
 
-  test('the native field keeps pasted line breaks and does not blur on submit', async () => {
+  test('the native field keeps pasted line breaks', async () => {
     await launchChecklist([]);
 
-    expect(screen.getByLabelText('Add an item').props).toMatchObject({
-      multiline: true,
-      submitBehavior: 'submit',
-    });
+    expect(screen.getByLabelText('Add an item')).toHaveProp('multiline', true);
+  });
+
+  test('the native field keeps the focus on submit', async () => {
+    await launchChecklist([]);
+
+    expect(screen.getByLabelText('Add an item')).toHaveProp('submitBehavior', 'submit');
   });
 
   test('a paste adds one item for each line', async () => {
@@ -56,13 +55,8 @@ describe('adding items', () => {
   test('a double tap adds one item', async () => {
     await launchChecklist([]);
     await typeText('Add an item', 'Bread');
-    const addButton = screen.getByRole('button', { name: 'Add' });
 
-    await act(async () => {
-      fireEvent.press(addButton);
-      fireEvent.press(addButton);
-    });
-    await advanceTime(0);
+    await doubleTapControl('Add');
 
     expect(listItemTexts()).toEqual(['Bread']);
   });

@@ -7,14 +7,10 @@ import {
   resumeApp,
   tapControl,
   typeText,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { listItemTexts } from '@tests/support/checklist-driver';
-import {
-  WRITE_FAILED_MESSAGE,
-  SPECIAL_TEXT,
-  launchChecklist,
-  chooseMenuAction,
-} from '@tests/support/checklist-fixture';
+import { SPECIAL_TEXT, launchChecklist, chooseMenuAction } from '@tests/support/checklist-fixture';
 
 describe('editing an item', () => {
   test('the text, due date and note survive a restart', async () => {

@@ -8,6 +8,7 @@ import {
   sendEvent,
   tapControl,
   typeText,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 
 function openClockSettings(options = {}) {
@@ -105,7 +106,7 @@ describe('deleting the deployment', () => {
 
     await deleteDeployment();
 
-    expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+    expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
   });
 });
 

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
-  selectTab,
   advanceTime,
   changeDevice,
   launchApp,
   resumeApp,
+  selectTab,
   sendEvent,
   tapControl,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed, buildTip } from '@tests/support/build-feed';
 
@@ -62,7 +63,7 @@ test('a mode that cannot be stored is reported', async () => {
 
   await tapControl(CLOCK);
 
-  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
 });
 
 describe('resuming two days after leaving at 31 days', () => {

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   changeDevice,
+  doubleTapControl,
   launchApp,
   restartApp,
   tapControl,
@@ -62,13 +62,8 @@ test('the composer receives the topic, the message and the reply address only', 
 
 test('a double tap opens one composer', async () => {
   const phone = await writeMessage();
-  const sendButton = screen.getByRole('button', { name: SEND_LABEL });
 
-  await act(async () => {
-    fireEvent.press(sendButton);
-    fireEvent.press(sendButton);
-  });
-  await advanceTime(0);
+  await doubleTapControl(SEND_LABEL);
 
   expect(listActivities(phone, 'composeMail')).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { changeDevice, tapControl } from '@tests/support/app-driver';
+import { screen } from '@testing-library/react-native';
+import { changeDevice, doubleTapControl, tapControl } from '@tests/support/app-driver';
 import { buildCalendar, buildEvent } from '@tests/support/build-calendar';
 import { DETAIL_URL, TIME_LINES, buildPotluck, launchEvents } from '@tests/support/event-fixture';
 import { listActivities } from '@tests/support/test-phone';
@@ -75,12 +75,8 @@ describe('Event detail', () => {
 
   test('adds one event on a double tap', async () => {
     const phone = await launchEvents({ url: DETAIL_URL });
-    const button = screen.getByRole('button', { name: 'Add this event' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapControl('Add this event');
 
     expect(listActivities(phone, 'addCalendarEvent')).toHaveLength(1);
   });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   changeDevice,
+  doubleTapControl,
   launchApp,
   launchAppOn,
   sendEvent,
@@ -186,12 +187,8 @@ describe('office detail', () => {
 
   test('opens once on a double tap', async () => {
     await launchApp(options);
-    const row = screen.getByRole('button', { name: 'Fort Centre' });
 
-    await act(async () => {
-      fireEvent.press(row);
-      fireEvent.press(row);
-    });
+    await doubleTapControl('Fort Centre');
     await tapControl('Back');
 
     expect(screen).toHavePathname('/offices');

@@ -1,20 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   changeDevice,
+  doubleTapControl,
   launchApp,
   pickDate,
   resumeApp,
   sendEvent,
   tapControl,
   typeText,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed } from '@tests/support/build-feed';
 import { listActivities } from '@tests/support/test-phone';
 
 const FULL_LOG = { url: '/parcels', recordScale: 1 };
 const SENT_PARCEL = /^Coffee, socks and drawings/;
-const WRITE_FAILED = 'Couldn’t save that – try again';
 
 function listHeadings() {
   return screen.getAllByRole('heading').map((heading) => heading.props.children);
@@ -110,7 +111,7 @@ describe('My parcels', () => {
 
     await tapControl(/^Mark as received/);
 
-    expect(screen.getByText(WRITE_FAILED)).toBeVisible();
+    expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
   });
 
   test('copies the tracking number', async () => {
@@ -170,13 +171,8 @@ describe('parcel form', () => {
 
   test('a double tap on Save creates one entry', async () => {
     await fillNewParcel();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
-    await advanceTime(0);
+    await doubleTapControl('Save');
 
     expect(screen.getAllByText('Socks')).toHaveLength(1);
   });
@@ -195,7 +191,7 @@ describe('parcel form', () => {
 
     await tapControl('Save');
 
-    expect(screen.getByText(WRITE_FAILED)).toBeVisible();
+    expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
     expect(screen.getByLabelText('Contents')).toHaveDisplayValue('Socks');
   });
 

@@ -165,7 +165,7 @@ describe('a download', () => {
   });
 });
 
-test('"Save all for offline" shows the total size, saves every PDF and opens none', async () => {
+test('"Save all for offline" saves every PDF of the list', async () => {
   await launchResources([guide, planner]);
 
   await tapControl('Save all for offline (1.5 MB)');
@@ -213,7 +213,10 @@ describe('a saved PDF', () => {
     expect(screen.getByTestId('pdf-view').props.uri).not.toContain(previousFileName);
   });
 
-  test('stays on its row after a language switch, which offers the other edition', async () => {
+  test.each([
+    ['stays saved', /^Guide familial.*Enregistré$/],
+    ['offers the other edition', 'Mettre à jour'],
+  ])('%s after a language switch', async (_description, expectedName) => {
     const translations = { fr: { title: 'Guide familial', url: SECOND_URL } };
     const phone = await launchResources([buildResource({ translations })]);
     await saveGuide();
@@ -221,7 +224,6 @@ describe('a saved PDF', () => {
     phone.device.setState({ languageCodes: ['fr'] });
     await restartApp(phone, '/resources');
 
-    expect(screen.getByRole('button', { name: /^Guide familial.*Enregistré$/ })).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Mettre à jour' })).toBeVisible();
+    expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
   });
 });

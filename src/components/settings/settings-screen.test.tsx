@@ -1,13 +1,15 @@
 import { resumeDevice } from '@dev/fakes/simulated-device';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   changeDevice,
+  doubleTapControl,
   launchApp,
   pickTime,
   restartApp,
   resumeApp,
   tapControl,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
 import { listActivities, type TestPhoneOptions } from '@tests/support/test-phone';
@@ -45,21 +47,25 @@ describe('reminders', () => {
     const phone = await launchSettings();
     const register = jest.spyOn(phone.adapters.pushService, 'register');
 
-    await act(async () => {
-      fireEvent.press(screen.getByRole('switch'));
-      fireEvent.press(screen.getByRole('switch'));
-    });
+    await doubleTapControl(/^Notifications/, 'switch');
 
     expect(register).toHaveBeenCalledTimes(1);
   });
 
-  test('stay off and offer the system settings when the permission is denied', async () => {
-    const phone = await launchSettings({ device: { notificationPermission: 'denied' } });
+  test('stay off when the permission is denied', async () => {
+    await launchSettings({ device: { notificationPermission: 'denied' } });
 
     await toggleReminders();
-    await tapControl('Open settings');
 
     expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  test('offer the system settings when the permission is denied', async () => {
+    const phone = await launchSettings({ device: { notificationPermission: 'denied' } });
+    await toggleReminders();
+
+    await tapControl('Open settings');
+
     expect(listActivities(phone, 'openSettings')).toHaveLength(1);
   });
 
@@ -108,7 +114,7 @@ test.each([
 
   await tapControl(name, role);
 
-  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
   expect(screen.getByRole(role, { name })).not.toBeChecked();
 });
 

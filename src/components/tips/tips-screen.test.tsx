@@ -5,6 +5,7 @@ import {
   restartApp,
   resumeApp,
   tapControl,
+  WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed, buildTip, FEED_URL } from '@tests/support/build-feed';
 import { listActivities } from '@tests/support/test-phone';
@@ -65,7 +66,7 @@ test('a bookmark that cannot be stored is reported', async () => {
 
   await tapControl('Bookmark this tip');
 
-  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
 });
 
 test('a read mark that cannot be stored is reported', async () => {
@@ -73,7 +74,7 @@ test('a read mark that cannot be stored is reported', async () => {
 
   await tapControl(/^Quiet calls/);
 
-  expect(screen.getByText('Couldn’t save that – try again')).toBeVisible();
+  expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeVisible();
 });
 
 test('a phone number in a tip dials', async () => {
