@@ -15,7 +15,6 @@ async function createFixture() {
       phone.adapters.httpClient.setResponse(FEED_URL, JSON.stringify(feed));
       return content.getState().refreshContent();
     },
-    advanceClock: (hourCount: number) => advanceClock(phone, hourCount),
   };
 }
 
@@ -45,8 +44,8 @@ test('a lower version clears an earlier failure', async () => {
 });
 
 test('a lower version stores the time of the check', async () => {
-  const { phone, refreshWith, advanceClock } = await createFixture();
-  advanceClock(48);
+  const { phone, refreshWith } = await createFixture();
+  advanceClock(phone, 48);
 
   await refreshWith(buildFeed({ version: 2 }));
 
@@ -59,8 +58,8 @@ test.each([
   [25, 2],
   [-1, 2],
 ])('%d hours after a check, the request count is %d', async (hourCount, expectedCount) => {
-  const { phone, content, advanceClock } = await createFixture();
-  advanceClock(hourCount);
+  const { phone, content } = await createFixture();
+  advanceClock(phone, hourCount);
 
   await content.getState().refreshStaleContent();
 

@@ -25,7 +25,6 @@ async function createEventsFixture(calendarFeedUrl = CALENDAR_URL) {
     getState: events.getState,
     listTitles: () => events.getState().events.map(({ title }) => title),
     listRequests: () => httpClient.requestedUrls.filter((url) => url.endsWith('.ics')),
-    advanceClock: (hourCount: number) => advanceClock(phone, hourCount),
     publishCalendarUrl: (url?: string) => {
       httpClient.setResponse(
         FEED_URL,
@@ -74,8 +73,8 @@ describe('requests', () => {
   ])(
     'has made $expectedCount requests after $hourCount hours',
     async ({ hourCount, expectedCount }) => {
-      const { getState, advanceClock, listRequests } = await createEventsFixture();
-      advanceClock(hourCount);
+      const { phone, getState, listRequests } = await createEventsFixture();
+      advanceClock(phone, hourCount);
 
       await getState().refreshStaleEvents();
 
@@ -214,9 +213,9 @@ describe('startup', () => {
   });
 
   test.each(['en', 'fr'])('makes no request in language %s', async (languageCode) => {
-    const { phone, advanceClock, listRequests } = await createEventsFixture();
+    const { phone, listRequests } = await createEventsFixture();
     phone.device.setState({ languageCodes: [languageCode] });
-    advanceClock(48);
+    advanceClock(phone, 48);
 
     await startApplication(phone);
 
