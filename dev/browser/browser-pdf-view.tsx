@@ -8,6 +8,7 @@ import { renderPdf } from './render-pdf';
 /** Shows each page as an image. It has no pinch gesture and no links. */
 export function BrowserPdfView({
   uri,
+  title,
   scale,
   onLoad,
   onPageChange,
@@ -36,7 +37,7 @@ export function BrowserPdfView({
   return (
     <div
       role="document"
-      aria-label="PDF"
+      aria-label={title}
       tabIndex={0}
       className="absolute inset-0 overflow-auto bg-border"
       onScroll={(event) => reportPage(event.currentTarget)}

@@ -22,7 +22,7 @@ export async function inspectCalendar(bytes: Buffer, now: Date): Promise<Calenda
     return { status: 'success', ...(await parseCalendar(new TextDecoder().decode(bytes), now)) };
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
-    const reason = `The app cannot read the calendar: ${cause}. Export it again as ICS.`;
+    const reason = `The file is not a complete iCalendar file (${cause}). Export the calendar again as ICS.`;
     return { status: 'rejected', reason };
   }
 }

@@ -16,7 +16,7 @@ test.each([
     Buffer.from(CALENDAR_ICS.replace(/DTSTART.*\n/, '')),
     'would skip: 1',
   ],
-  ['an HTML page', Buffer.from('<html>'), 'is an HTML page'],
+  ['an HTML page', Buffer.from('<html>'), 'not a complete iCalendar file'],
   ['a file above MAX_CALENDAR_BYTES', Buffer.alloc(MAX_CALENDAR_BYTES + 1), 'exceeds the limit'],
 ])('reports %s', async (_name, bytes, expectedText) => {
   expect(await reportCalendar(bytes, BUILD_TIME)).toEqual({

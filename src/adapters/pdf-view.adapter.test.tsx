@@ -8,6 +8,7 @@ jest.mock('react-native-pdf', () => 'Pdf');
 const buildView = (scale: number) => (
   <PdfView
     uri="file:///guide.pdf"
+    title="Guide"
     scale={scale}
     maxScale={4}
     onLoad={jest.fn()}

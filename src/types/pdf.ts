@@ -20,6 +20,7 @@ export type PdfFileAdapter = {
 export type PdfViewProps = {
   /** A result of `getFileUri`. */
   uri: string;
+  title: string;
   /** At 1 a page fits the width of the view. */
   scale: number;
   maxScale: number;

@@ -13,7 +13,7 @@ export function buildOffice(overrides = {}) {
 
 /** Has every field, and is 3 km from the simulated device's default position. */
 const HARBOUR_OFFICE = buildOffice({
-  URL: '100 Example Street',
+  address: '100 Example Street',
   city: 'Halifax',
   province: 'NS',
   postalCode: 'B3L 0Z0',

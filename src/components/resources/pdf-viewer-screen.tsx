@@ -59,6 +59,7 @@ export function PdfViewerScreen({ title, fileName, onError }: PdfViewerScreenPro
     >
       <PdfView
         uri={pdfFiles.getFileUri(fileName)}
+        title={title}
         scale={requestedScale}
         maxScale={MAX_SCALE}
         onLoad={setPageCount}

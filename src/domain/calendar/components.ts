@@ -19,8 +19,8 @@ const ALARM_PATTERN = /BEGIN:VALARM[^]*?END:VALARM/gi;
  */
 export function* splitComponents(icsText: string): Generator<CalendarComponent> {
   const body = icsText.trimStart();
-  if (HTML_PAGE_PATTERN.test(body)) throw new Error('the ICS text is an HTML page, not a calendar');
-  if (!/^BEGIN:VCALENDAR/im.test(body)) throw new Error('the ICS text has no BEGIN:VCALENDAR line');
+  if (HTML_PAGE_PATTERN.test(body)) throw new Error('icsText is an HTML page, not a calendar');
+  if (!/^BEGIN:VCALENDAR/im.test(body)) throw new Error('icsText has no BEGIN:VCALENDAR line');
 
   let name: string | null = null;
   let startIndex = 0;
@@ -38,8 +38,7 @@ export function* splitComponents(icsText: string): Generator<CalendarComponent> 
     name = getComponentNameAfter(boundary);
     startIndex = match.index + boundary.length;
   }
-  if (name !== null)
-    throw new Error('the ICS text is truncated: it has no final END:VCALENDAR line');
+  if (name !== null) throw new Error('icsText is truncated: it has no final END:VCALENDAR line');
 }
 
 function getComponentNameAfter(boundary: string): string | null {

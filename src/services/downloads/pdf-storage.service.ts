@@ -66,6 +66,7 @@ export function createPdfStorage({ pdfFiles, system }: Adapters, database: Datab
     },
     async deleteAllPdfs() {
       await deleteFiles(await pdfFiles.listFileNames());
+      await repository.deleteAllDownloads();
     },
   };
 }

@@ -7,6 +7,7 @@ type DownloadRepository = {
   getFileName: (id: string) => Promise<string | undefined>;
   saveDownload: (savedPdf: SavedPdf, downloadedAt: Date) => Promise<void>;
   deleteDownload: (id: string) => Promise<void>;
+  deleteAllDownloads: () => Promise<void>;
 };
 
 export function createDownloadRepository(database: Database): DownloadRepository {
@@ -30,5 +31,6 @@ export function createDownloadRepository(database: Database): DownloadRepository
         [id, title, url, fileName, sizeBytes, downloadedAt.toISOString()],
       ),
     deleteDownload: (id) => database.runStatement('DELETE FROM downloads WHERE id = ?', [id]),
+    deleteAllDownloads: () => database.runStatement('DELETE FROM downloads'),
   };
 }
