@@ -17,7 +17,7 @@ export function createBrowserAdapters(device: SimulatedDevice): Adapters {
   const fakes = createFakeAdapters(device);
   return {
     ...fakes,
-    feedUrl: `http://localhost:${FEED_PORT}/content.json`,
+    feedUrl: device.getState().hasFeedUrl ? `http://localhost:${FEED_PORT}/content.json` : null,
     openSqlConnection: async () =>
       applyStorageLimit(await openBrowserDatabase(fakes.system.getNow()), device),
     httpClient: createBrowserHttpClient(device),

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 
-import { assertOnline, type SimulatedDevice } from './simulated-device';
+import { assertCapability, assertOnline, type SimulatedDevice } from './simulated-device';
 
 export async function probeFakeTiles(device: SimulatedDevice): Promise<void> {
   assertOnline(device);
-  if (!device.getState().canLoadMapTiles)
-    throw new Error('Simulated failure: canLoadMapTiles is false');
+  assertCapability(device, 'canLoadMapTiles');
 }
 
 /** Calls `onLoadError` when `canLoadMapTiles` becomes false while a map is mounted. */

@@ -2,7 +2,7 @@ import type { ReminderTarget } from '@/domain/reminder-plan';
 import type { ReminderTime } from '@/domain/reminder-time';
 import type { DailyReminderOptions, DatedReminderRequest, PushService } from '@/types/push';
 
-import type { SimulatedDevice } from './simulated-device';
+import { assertCapability, type SimulatedDevice } from './simulated-device';
 
 const INSTALL_TOKEN = 'fake-install-token';
 
@@ -36,6 +36,7 @@ export function createFakePushService(device: SimulatedDevice): FakePushService 
     },
     async scheduleReminder(time, options) {
       service.calls.push('scheduleReminder');
+      assertCapability(device, 'canScheduleReminders');
       service.dailyReminder = time ? { time, ...options } : null;
     },
     async scheduleDatedReminders(reminders) {

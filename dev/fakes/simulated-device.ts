@@ -28,17 +28,23 @@ export type DeviceSettings = {
   languageCodes: string[];
   fontScale: number;
   connectionType: ConnectionType;
+  /** False previews a build without EXPO_PUBLIC_FEED_URL, from the next launch on. */
+  hasFeedUrl: boolean;
   serverScenario: ServerScenario;
   position: { latitude: number; longitude: number };
   locationResult: (typeof LOCATION_RESULTS)[number];
   calendarPermission: PermissionAnswer;
   notificationPermission: PermissionAnswer;
   hasMailAccount: boolean;
-  /** Whether an app handles `tel:`, `sms:`, `mailto:`, `webcal:` and web links. */
+  /** Whether the system settings open, and an app handles each link. */
   canOpenUrls: boolean;
+  canCopyText: boolean;
+  canScheduleReminders: boolean;
   canLoadMapTiles: boolean;
   /** Makes every write to the database or to a file fail. */
   isStorageFull: boolean;
+  /** Delays every write to the database. */
+  isStorageSlow: boolean;
   isScreenReaderEnabled: boolean;
 };
 
@@ -52,6 +58,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   languageCodes: ['en'],
   fontScale: 1,
   connectionType: 'wifi',
+  hasFeedUrl: true,
   serverScenario: 'normal',
   position: { latitude: 44.6712, longitude: -63.5772 },
   locationResult: 'granted',
@@ -59,8 +66,11 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   notificationPermission: 'granted',
   hasMailAccount: true,
   canOpenUrls: true,
+  canCopyText: true,
+  canScheduleReminders: true,
   canLoadMapTiles: true,
   isStorageFull: false,
+  isStorageSlow: false,
   isScreenReaderEnabled: false,
 };
 
@@ -87,6 +97,13 @@ export function resumeDevice(
   settings: Partial<DeviceSettings> = {},
 ): void {
   device.setState(({ resumeCount }) => ({ ...settings, resumeCount: resumeCount + 1 }));
+}
+
+export function assertCapability(
+  device: SimulatedDevice,
+  name: Extract<keyof DeviceSettings, `can${string}`>,
+): void {
+  if (!device.getState()[name]) throw new Error(`Simulated failure: ${name} is false`);
 }
 
 export function assertStorageAvailable(device: SimulatedDevice): void {

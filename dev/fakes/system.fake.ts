@@ -1,6 +1,6 @@
 import type { SystemAdapter } from '@/types/system';
 
-import { recordActivity, type SimulatedDevice } from './simulated-device';
+import { assertCapability, recordActivity, type SimulatedDevice } from './simulated-device';
 
 export function createFakeSystem(device: SimulatedDevice): SystemAdapter {
   return {
@@ -15,13 +15,19 @@ export function createFakeSystem(device: SimulatedDevice): SystemAdapter {
     isScreenReaderEnabled: async () => device.getState().isScreenReaderEnabled,
     announceMessage: (message) => recordActivity(device, 'announceMessage', message),
     playHaptic: () => recordActivity(device, 'playHaptic'),
-    copyText: async (text) => recordActivity(device, 'copyText', text),
+    async copyText(text) {
+      assertCapability(device, 'canCopyText');
+      recordActivity(device, 'copyText', text);
+    },
     async openUrl(url) {
       const { canOpenUrls } = device.getState();
       if (canOpenUrls) recordActivity(device, 'openUrl', url);
       return canOpenUrls;
     },
-    openSettings: async () => recordActivity(device, 'openSettings'),
+    async openSettings() {
+      assertCapability(device, 'canOpenUrls');
+      recordActivity(device, 'openSettings');
+    },
     hideSplashScreen: () => undefined,
   };
 }

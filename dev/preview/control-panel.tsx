@@ -78,10 +78,14 @@ export function ControlPanel({ device }: { device: SimulatedDevice }): ReactElem
         options={PERMISSION_ANSWERS}
         {...bindSetting('notificationPermission')}
       />
+      <CheckboxControl label="Has a feed (after a reload)" {...bindSetting('hasFeedUrl')} />
       <CheckboxControl label="Has a mail account" {...bindSetting('hasMailAccount')} />
       <CheckboxControl label="Other apps take links" {...bindSetting('canOpenUrls')} />
+      <CheckboxControl label="Clipboard works" {...bindSetting('canCopyText')} />
+      <CheckboxControl label="Reminders can be set" {...bindSetting('canScheduleReminders')} />
       <CheckboxControl label="Map tiles load" {...bindSetting('canLoadMapTiles')} />
       <CheckboxControl label="Storage is full" {...bindSetting('isStorageFull')} />
+      <CheckboxControl label="Storage is slow" {...bindSetting('isStorageSlow')} />
       <CheckboxControl label="Screen reader is on" {...bindSetting('isScreenReaderEnabled')} />
       <button
         type="button"

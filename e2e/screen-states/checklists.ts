@@ -103,4 +103,33 @@ export const CHECKLIST_STATES: ScreenState[] = [
     },
   },
   { name: 'checklists-item-form', ...WITH_CHECKLISTS, prepare: openItemForm },
+  {
+    name: 'checklists-item-form-errors',
+    ...WITH_CHECKLISTS,
+    async prepare(page, t) {
+      await openItemForm(page);
+      await fillField(page, t('checklists.item.text'), '');
+      await fillField(page, t('checklists.item.note'), 'Ask about the filter. '.repeat(100));
+      await tapControl(page, t('common.save'));
+    },
+  },
+  {
+    name: 'checklists-item-due-date-picker',
+    ...WITH_CHECKLISTS,
+    async prepare(page, t) {
+      await openItemForm(page);
+      await tapControl(page, new RegExp(`^${t('checklists.item.dueDate')},`));
+    },
+  },
+  {
+    name: 'checklists-undo-failed',
+    ...WITH_CHECKLISTS,
+    async prepare(page, t) {
+      await openItemMenu(page, t);
+      await tapControl(page, t('checklists.item.delete'));
+      await page.getByText(t('checklists.item.deleted')).waitFor();
+      await changeDevice(page, { isStorageFull: true });
+      await tapControl(page, t('common.undo'));
+    },
+  },
 ];

@@ -13,6 +13,10 @@ async function sendMessage(page, t) {
   await tapControl(page, t('contact.send'));
 }
 
+function copyRecipient(page, t) {
+  return tapControl(page, new RegExp(`^${t('contact.recipient.copy', { address: '.+@' })}`));
+}
+
 export const CONTACT_STATES: ScreenState[] = [
   { name: 'contact-empty', url: '/contact' },
   {
@@ -54,6 +58,42 @@ export const CONTACT_STATES: ScreenState[] = [
       await tapControl(page, t('contact.draft.clear'));
     },
   },
+  {
+    name: 'contact-draft-cleared',
+    url: '/contact',
+    async prepare(page, t) {
+      await sendMessage(page, t);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('contact.opened.clearDraft') })
+        .tap();
+    },
+  },
+  { name: 'contact-address-copied', url: '/contact', prepare: copyRecipient },
+  {
+    name: 'contact-copy-failed',
+    url: '/contact',
+    device: { canCopyText: false },
+    prepare: copyRecipient,
+  },
+  {
+    name: 'contact-message-copied',
+    url: '/contact',
+    device: { hasMailAccount: false },
+    async prepare(page, t) {
+      await sendMessage(page, t);
+      await tapControl(page, t('contact.unavailable.copyMessage'));
+    },
+  },
+  {
+    name: 'contact-no-other-mail-app',
+    url: '/contact',
+    device: { hasMailAccount: false, canOpenUrls: false },
+    async prepare(page, t) {
+      await sendMessage(page, t);
+      await tapControl(page, t('contact.unavailable.tryAnotherApp'));
+    },
+  },
   { name: 'help-lines', url: '/help', device: { connectionType: 'offline' } },
   {
     name: 'help-lines-end',
@@ -71,5 +111,14 @@ export const CONTACT_STATES: ScreenState[] = [
     url: '/help',
     device: { canOpenUrls: false },
     prepare: (page) => tapControl(page, /686868$/),
+  },
+  {
+    name: 'help-number-copied',
+    url: '/help',
+    device: { canOpenUrls: false },
+    async prepare(page, t) {
+      await tapControl(page, /4546$/);
+      await tapControl(page, t('help.copyNumber'));
+    },
   },
 ];

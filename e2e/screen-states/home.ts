@@ -1,5 +1,5 @@
 import { changeDevice, pickDateTime, tapControl } from '../support/app';
-import { saveBackgroundPhoto } from '../support/background-photo';
+import { pickBackgroundPhoto, saveBackgroundPhoto } from '../support/background-photo';
 import type { ScreenState } from './screen-state';
 
 export const HOME_STATES: ScreenState[] = [
@@ -7,6 +7,16 @@ export const HOME_STATES: ScreenState[] = [
   { name: 'onboarding-role', isFreshInstall: true, url: '/onboarding/role' },
   { name: 'onboarding-dates', isFreshInstall: true, url: '/onboarding/dates' },
   { name: 'startup-failure', device: { isStorageFull: true } },
+  {
+    name: 'render-failure',
+    url: '/more',
+    async prepare(page, t) {
+      // Home throws when it formats its first date.
+      await page.evaluate(() => Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'format'));
+      await tapControl(page, t('common.tabs.home'), 'tab');
+      await page.getByText(t('common.failure.render.title')).waitFor();
+    },
+  },
   { name: 'not-found', url: '/missing' },
   { name: 'home-days', recordScale: 1 },
   {
@@ -40,6 +50,19 @@ export const HOME_STATES: ScreenState[] = [
     name: 'clock-settings-invalid',
     url: '/clock-settings',
     prepare: (page, t) => pickDateTime(page, t('clock.fields.returnAt.date'), '2020-09-27'),
+  },
+  {
+    name: 'clock-settings-photo',
+    url: '/clock-settings',
+    async prepare(page, t) {
+      await pickBackgroundPhoto(page, t);
+      await page.getByText(t('clock.photo.remove')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'clock-settings-photo-failed',
+    url: '/clock-settings',
+    prepare: (page, t) => pickBackgroundPhoto(page, t, 'README.md'),
   },
   {
     name: 'clock-settings-picker',

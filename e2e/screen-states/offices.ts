@@ -73,6 +73,12 @@ export const OFFICE_STATES: ScreenState[] = [
     prepare: (page) => tapControl(page, /613-541-5010/),
   },
   {
+    name: 'offices-detail-no-browser',
+    url: '/offices/kingston',
+    device: { canOpenUrls: false },
+    prepare: (page, t) => tapControl(page, new RegExp(`^${t('offices.detail.website')}`)),
+  },
+  {
     name: 'offices-detail-no-maps-app',
     url: '/offices/bagotville',
     device: { canOpenUrls: false },

@@ -29,6 +29,22 @@ export const PARCEL_STATES: ScreenState[] = [
     ...FULL_LOG,
     prepare: (page, t) => tapControl(page, new RegExp(`^${t('parcels.markReceived')}`)),
   },
+  ...(['sent', 'lost'] as const).map((status) => ({
+    name: `parcels-marked-${status}`,
+    ...FULL_LOG,
+    async prepare(page, t) {
+      await tapControl(page, /^Holiday box/);
+      await tapControl(page, t(`parcels.statuses.${status}`), 'radio');
+    },
+  })),
+  {
+    name: 'parcels-tracking-number-copied',
+    ...FULL_LOG,
+    async prepare(page, t) {
+      await openParcelSheet(page);
+      await page.getByText(t('parcels.copyTrackingNumber')).tap();
+    },
+  },
   {
     name: 'parcels-deleted',
     ...FULL_LOG,

@@ -1,10 +1,11 @@
 import { SAMPLE_PATH } from '../../dev/feed-server/sample-resources';
 import { FEED_PORT } from '../../dev/ports';
-import { changeDevice, tapControl } from '../support/app';
+import { changeDevice, serveNewerFeed, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 const LIST_URL = '/resources';
 const PAGE_URL = `/browser?url=http://localhost:${FEED_PORT}${SAMPLE_PATH}/programs.html`;
+const PDF_URL_PATTERN = `http://localhost:${FEED_PORT}${SAMPLE_PATH}/*.pdf`;
 const SMALL_PDF_URL = '/pdf?id=sample-workbook';
 const LARGE_PDF_URL = '/pdf?id=sample-handbook';
 const SMALL_PDF_NAME = /^(Family workbook|Cahier de la famille)/;
@@ -28,13 +29,13 @@ async function saveSmallPdf(page, t) {
 /** Publishes a newer feed with the result of `editResources`, and makes the app refresh. */
 async function publishResources(page, editResources) {
   await page.getByRole('button', { name: SMALL_PDF_NAME }).waitFor();
-  await page.route(`http://localhost:${FEED_PORT}/content.json*`, async (route) => {
-    const response = await route.fetch();
-    const feed = await response.json();
-    const json = { ...feed, version: feed.version + 1, resources: editResources(feed.resources) };
-    await route.fulfill({ response, json });
-  });
+  await serveNewerFeed(page, (feed) => ({ ...feed, resources: editResources(feed.resources) }));
   await changeDevice(page, { clockOffsetMs: TWO_DAYS_MS });
+}
+
+function serveOversizedPdfs(page) {
+  const headers = { 'Access-Control-Allow-Origin': '*', 'Content-Length': String(250_000_000) };
+  return page.route(PDF_URL_PATTERN, (route) => route.fulfill({ headers, body: '%PDF-1.7' }));
 }
 
 export const RESOURCE_STATES: ScreenState[] = [
@@ -60,6 +61,15 @@ export const RESOURCE_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'resources-waiting',
+    url: LIST_URL,
+    async prepare(page, t) {
+      await changeDevice(page, { serverScenario: 'timeout' });
+      await tapControl(page, new RegExp(t('resources.offline.saveAll')));
+    },
+  },
+  { name: 'resources-bundled', url: LIST_URL, device: { hasFeedUrl: false } },
+  {
     name: 'resources-all-saved-offline',
     url: LIST_URL,
     async prepare(page, t) {
@@ -78,6 +88,27 @@ export const RESOURCE_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'resources-cellular-unknown-size',
+    url: LIST_URL,
+    device: { connectionType: 'cellular' },
+    async prepare(page, t) {
+      await page.route(PDF_URL_PATTERN, (route) => route.abort());
+      await publishResources(page, (resources) =>
+        JSON.parse(JSON.stringify(resources).replace(/"sizeBytes":\d+/g, '"sizeBytes":null')),
+      );
+      await tapControl(page, t('resources.offline.saveAll'));
+      await page.getByText(t('resources.cellular.unknownSizeMessage')).waitFor();
+    },
+  },
+  {
+    name: 'resources-too-large',
+    url: LIST_URL,
+    async prepare(page) {
+      await serveOversizedPdfs(page);
+      await tapControl(page, SMALL_PDF_NAME);
+    },
+  },
+  {
     name: 'resources-failed',
     url: LIST_URL,
     async prepare(page, t) {
@@ -93,6 +124,25 @@ export const RESOURCE_STATES: ScreenState[] = [
     async prepare(page, t) {
       await saveSmallPdf(page, t);
       await tapControl(page, new RegExp(t('resources.remove.action')));
+    },
+  },
+  {
+    name: 'resources-remove-unlisted',
+    url: LIST_URL,
+    async prepare(page, t) {
+      await saveSmallPdf(page, t);
+      await publishResources(page, () => []);
+      await page.getByText(t('resources.otherSaved')).waitFor();
+      await tapControl(page, new RegExp(t('resources.remove.action')));
+    },
+  },
+  {
+    name: 'resources-removed',
+    url: LIST_URL,
+    async prepare(page, t) {
+      await saveSmallPdf(page, t);
+      await tapControl(page, new RegExp(t('resources.remove.action')));
+      await tapControl(page, t('resources.remove.action'));
     },
   },
   {
@@ -115,10 +165,29 @@ export const RESOURCE_STATES: ScreenState[] = [
     prepare: (page, t) => tapControl(page, t('resources.cellular.cancel')),
   },
   {
+    name: 'resources-pdf-failed',
+    url: LARGE_PDF_URL,
+    async prepare(page, t) {
+      await waitForProgress(page);
+      await changeDevice(page, { connectionType: 'offline' });
+      await page.getByText(t('resources.states.failed.title')).waitFor();
+    },
+  },
+  {
+    name: 'resources-pdf-too-large',
+    url: LARGE_PDF_URL,
+    async prepare(page, t) {
+      await tapControl(page, t('resources.states.active.action'));
+      await serveOversizedPdfs(page);
+      await tapControl(page, t('resources.states.notSaved.action'));
+      await page.getByText(t('resources.states.tooLarge.title')).waitFor();
+    },
+  },
+  {
     name: 'resources-pdf-unreadable',
     url: LIST_URL,
     async prepare(page, t) {
-      await page.route(`http://localhost:${FEED_PORT}${SAMPLE_PATH}/*.pdf`, (route) =>
+      await page.route(PDF_URL_PATTERN, (route) =>
         route.fulfill({ body: '%PDF-1.7 no objects %%EOF' }),
       );
       await tapControl(page, SMALL_PDF_NAME);
@@ -133,4 +202,10 @@ export const RESOURCE_STATES: ScreenState[] = [
   { name: 'resources-browser-loading', url: PAGE_URL, device: { serverScenario: 'timeout' } },
   { name: 'resources-browser-offline', url: PAGE_URL, device: { connectionType: 'offline' } },
   { name: 'resources-browser-error', url: PAGE_URL, device: { serverScenario: 'serverError' } },
+  {
+    name: 'resources-browser-cannot-open',
+    url: PAGE_URL,
+    device: { canOpenUrls: false },
+    prepare: (page, t) => tapControl(page, t('resources.browser.openExternally')),
+  },
 ];

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { changeDevice, tapControl } from '../support/app';
+import { changeDevice, serveNewerFeed, tapControl } from '../support/app';
 import type { ScreenState } from './screen-state';
 
 function tapRefresh(page: Page, t: TFunction) {
@@ -37,6 +37,21 @@ export const SETTINGS_STATES: ScreenState[] = [
     prepare: (page) => page.getByRole('switch').tap(),
   },
   {
+    name: 'settings-cannot-open-phone-settings',
+    url: '/settings',
+    device: { notificationPermission: 'blocked', canOpenUrls: false },
+    async prepare(page, t) {
+      await page.getByRole('switch').tap();
+      await tapControl(page, t('common.openSettings'));
+    },
+  },
+  {
+    name: 'settings-reminders-failed',
+    url: '/settings',
+    device: { canScheduleReminders: false },
+    prepare: (page) => page.getByRole('switch').tap(),
+  },
+  {
     name: 'settings-reminders-time',
     url: '/settings',
     prepare: (page, t) => tapControl(page, new RegExp(`^${t('settings.reminders.time')}`)),
@@ -47,6 +62,15 @@ export const SETTINGS_STATES: ScreenState[] = [
     async prepare(page, t) {
       await tapRefresh(page, t);
       await page.getByRole('button', { name: t('common.dismiss') }).waitFor();
+    },
+  },
+  {
+    name: 'settings-refresh-updated',
+    url: '/settings',
+    async prepare(page, t) {
+      await serveNewerFeed(page, (feed) => feed);
+      await tapRefresh(page, t);
+      await page.getByText(t('settings.content.results.updated')).waitFor();
     },
   },
   {
@@ -62,9 +86,24 @@ export const SETTINGS_STATES: ScreenState[] = [
     prepare: tapRefresh,
   },
   {
+    name: 'settings-refresh-no-feed',
+    url: '/settings',
+    device: { hasFeedUrl: false },
+    prepare: tapRefresh,
+  },
+  {
     name: 'settings-erase-confirmation',
     url: '/settings',
     prepare: (page, t) => tapControl(page, t('settings.erase.action')),
+  },
+  {
+    name: 'settings-erase-pending',
+    url: '/settings',
+    async prepare(page, t) {
+      await changeDevice(page, { isStorageSlow: true });
+      await confirmErasure(page, t);
+      await tapControl(page, t('common.back'));
+    },
   },
   {
     name: 'settings-erase-failure',

@@ -17,6 +17,11 @@ export const TIP_STATES: ScreenState[] = [
     device: { connectionType: 'offline' },
     prepare: connectToEmptyFeed,
   },
+  ...(['pre', 'departure', 'preReunion', 'reunion', 'post'] as const).map((stage) => ({
+    name: `tips-stage-${stage}`,
+    url: '/tips',
+    prepare: (page, t) => page.getByText(t(`common.stages.${stage}`), { exact: true }).tap(),
+  })),
   { name: 'tips-offline', url: '/tips', device: { connectionType: 'offline' } },
   { name: 'tips-detail', url: TIP_URL },
   {
@@ -24,6 +29,12 @@ export const TIP_STATES: ScreenState[] = [
     url: TIP_URL,
     prepare: (page) => page.getByRole('button').last().scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'tips-detail-links',
+    url: '/tips/who-to-call-at-any-hour',
+    prepare: (page, t) => page.getByText(t('tips.links')).scrollIntoViewIfNeeded(),
+  },
+  { name: 'tips-detail-for-member', url: '/tips/deploying-when-you-are-single' },
   { name: 'tips-bookmarks-empty', url: '/bookmarks' },
   {
     name: 'tips-bookmarks',

@@ -33,7 +33,10 @@ export async function launchApp(
 
   // The feeds move rows when they arrive, which would make an early tap miss.
   const canFetchFeeds =
-    device.connectionType !== 'offline' && !device.serverScenario && !device.isStorageFull;
+    device.hasFeedUrl !== false &&
+    device.connectionType !== 'offline' &&
+    !device.serverScenario &&
+    !device.isStorageFull;
   await Promise.all([
     canFetchFeeds && page.waitForResponse('**/*.ics', { timeout: 0 }),
     page.goto(url),
@@ -55,6 +58,15 @@ export async function changeDevice(page: Page, settings: Partial<DeviceSettings>
 export async function connectToEmptyFeed(page: Page) {
   await page.route('**/content.json*', (route) => route.fulfill({ json: buildFeed() }));
   await changeDevice(page, { connectionType: 'wifi' });
+}
+
+/** Answers later requests for the feed with the result of `editFeed`, at a higher version. */
+export async function serveNewerFeed(page: Page, editFeed) {
+  await page.route('**/content.json*', async (route) => {
+    const response = await route.fetch();
+    const feed = await response.json();
+    await route.fulfill({ response, json: { ...editFeed(feed), version: feed.version + 1 } });
+  });
 }
 
 /** Returns the details of what the app handed to the operating system, oldest first. */
