@@ -29,12 +29,8 @@ async function visitOnboardingAndClock(page) {
 async function visitTipsAndChecklists(page) {
   await tapControls(page, [/New tip/, 'Bookmark this tip', 'Back', /^Tips/, 'Bookmarks', 'Back']);
   await tapControl(page, 'Checklists', 'tab');
-  await tapControls(page, [
-    'New checklist',
-    /^Pre-deployment essentials/,
-    'Back',
-    /^Blank checklist/,
-  ]);
+  await page.getByRole('button', { name: 'New checklist' }).first().tap();
+  await tapControls(page, [/^Pre-deployment essentials/, 'Back', /^Blank checklist/]);
   await typeMarker(page, 'Name');
   await tapControl(page, 'Create checklist');
   await typeMarker(page, 'Add an item');

@@ -7,10 +7,10 @@ import {
   WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
 import { buildFeed, FEED_URL } from '@tests/support/build-feed';
-import { listItemTexts, swipeRow } from '@tests/support/checklist-driver';
+import { listItemTexts, openNewChecklist, swipeRow } from '@tests/support/checklist-driver';
 
 async function copyTemplate() {
-  await tapControl('Add a checklist');
+  await openNewChecklist();
   await tapControl('Pre-deployment essentials');
   await tapControl('Use this checklist');
 }

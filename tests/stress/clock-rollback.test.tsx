@@ -37,7 +37,7 @@ describe('after the clock moves backwards', () => {
   test('a new checklist is listed first after a restart', async () => {
     const phone = await launchWithRecords('/checklists');
     await resumeApp(phone, EARLIER_TIME);
-    await tapControls(['Add a checklist', /^Blank checklist/]);
+    await tapControls(['New checklist', /^Blank checklist/]);
     await typeText('Name', 'Errands');
     await tapControl('Create checklist');
 

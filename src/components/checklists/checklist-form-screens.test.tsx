@@ -9,7 +9,7 @@ import {
   typeText,
   WRITE_FAILED_MESSAGE,
 } from '@tests/support/app-driver';
-import { listItemTexts } from '@tests/support/checklist-driver';
+import { listItemTexts, openNewChecklist } from '@tests/support/checklist-driver';
 import { SPECIAL_TEXT, launchChecklist, chooseMenuAction } from '@tests/support/checklist-fixture';
 
 describe('editing an item', () => {
@@ -88,7 +88,7 @@ describe('editing an item', () => {
 describe('naming a checklist', () => {
   test('a blank checklist is listed after its creation', async () => {
     await launchApp({ url: '/checklists' });
-    await tapControl('New checklist');
+    await openNewChecklist();
     await tapControl(/^Blank checklist/);
     await typeText('Name', SPECIAL_TEXT);
     await tapControl('Create checklist');

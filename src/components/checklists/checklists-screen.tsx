@@ -51,7 +51,11 @@ export function ChecklistsScreen(): ReactElement {
     <Screen
       header={
         <TabHeader title={t('common.tabs.checklists')}>
-          <IconButton icon={Plus} label={t('checklists.add')} onPress={openNewChecklistScreen} />
+          <IconButton
+            icon={Plus}
+            label={t('checklists.newChecklist')}
+            onPress={openNewChecklistScreen}
+          />
         </TabHeader>
       }
     >

@@ -59,7 +59,7 @@ export function EditItemScreen({ checklistId, item }: EditItemScreenProps): Reac
         control={control}
         name="note"
         label={t('checklists.item.note')}
-        className="min-h-32"
+        className="max-h-60 min-h-32"
       />
       <Button
         label={t('checklists.item.delete')}

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/field';
@@ -33,6 +33,7 @@ export function ClockModeField({
   const now = useAppStore('environment', (state) => state.now);
   const { field } = useController({ control, name: 'clockMode' });
   const [startAt, returnAt] = useWatch({ control, name: ['startAt', 'returnAt'] });
+  const areDatesInvalid = Boolean(useFormState({ control, name: 'returnAt' }).errors.returnAt);
   const selectedMode = resolveClockMode({ startAt, returnAt }, field.value);
   useClockTick(millisecondsInMinute);
 
@@ -41,11 +42,12 @@ export function ClockModeField({
       <RowGroup role="radiogroup" aria-label={t('clock.fields.mode')}>
         {CLOCK_MODES.map((mode) => {
           const reading = readClock({ startAt, returnAt }, mode, now);
+          const detail = reading ? formatReading(reading).summary : t(REQUIREMENT_KEYS[mode]);
           return (
             <RadioRow
               key={mode}
               label={t(`clock.modes.${mode}`)}
-              detail={reading ? formatReading(reading).summary : t(REQUIREMENT_KEYS[mode])}
+              detail={areDatesInvalid ? undefined : detail}
               isSelected={mode === selectedMode}
               isDisabled={!reading}
               onSelect={() => field.onChange(mode)}

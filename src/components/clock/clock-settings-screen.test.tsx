@@ -58,6 +58,14 @@ test('moving the start past the return shows the error at once', async () => {
   expect(screen.getByText('Return must be after start')).toBeVisible();
 });
 
+test('invalid dates hide the preview of each mode', async () => {
+  await openClockSettings();
+
+  await pickDate('Start date', '2026-01-01');
+
+  expect(screen.getByRole('radio', { name: /Days only/ })).toHaveTextContent('Days only');
+});
+
 test('a saved photo appears behind the clock', async () => {
   await openClockSettings();
 

@@ -18,7 +18,7 @@ export function ToastList(): ReactElement[] {
 
   return toasts.map(({ id, message, onUndo }) => (
     <Animated.View key={id} entering={ENTER_ANIMATION}>
-      <View className="mx-4 mb-2 flex-row items-center rounded-lg bg-foreground pl-4">
+      <View className="mx-4 mb-2 flex-row items-center rounded-lg border border-input bg-foreground pl-4">
         <Text className="flex-1 py-3 text-background">{message}</Text>
         {onUndo && (
           <Touchable className="justify-center pl-3" onPress={() => void undoToast(id)}>

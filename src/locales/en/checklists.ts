@@ -1,6 +1,5 @@
 export const checklists = {
   newChecklist: 'New checklist',
-  add: 'Add a checklist',
   doneFraction: '{{doneCount}} of {{itemCount}}',
   doneSuffix_one: 'done',
   doneSuffix_other: 'done',

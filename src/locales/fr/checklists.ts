@@ -2,7 +2,6 @@ import type { checklists as english } from '../en/checklists';
 
 export const checklists: typeof english = {
   newChecklist: 'Nouvelle liste',
-  add: 'Ajouter une liste',
   doneFraction: '{{doneCount}} sur {{itemCount}}',
   doneSuffix_one: 'terminée',
   doneSuffix_other: 'terminées',
