@@ -7,3 +7,7 @@ test.each([
 ])('in %s, %s reads "%s"', (language, instant, expectedText) => {
   expect(FORMATTERS[language].formatDate(new Date(instant), 'fullDate')).toBe(expectedText);
 });
+
+test('a French time has no breaking space', () => {
+  expect(FORMATTERS.fr.formatDate(new Date('2031-01-01T11:00'), 'time')).toBe('11\u00A0h\u00A000');
+});

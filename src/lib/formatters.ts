@@ -32,6 +32,12 @@ export type Formatters = {
   formatNumber: (value: number, style: NumberStyle) => string;
 };
 
+/** Intl neither writes the first day of a month as an ordinal nor keeps "11 h 00" on one line. */
+function applyFrenchTypography(text: string, style: DateStyle): string {
+  if (style === 'time') return text.replaceAll(' ', '\u00A0');
+  return 'day' in DATE_STYLES[style] ? text.replace(/\b1(?=\s)/, '1er') : text;
+}
+
 // Constructing an Intl formatter takes milliseconds on Hermes, so each is created once, on first use.
 function createFormatters(locale: string): Formatters {
   const dateFormats: Record<string, Intl.DateTimeFormat> = {};
@@ -43,10 +49,7 @@ function createFormatters(locale: string): Formatters {
       const key = `${style} ${date.getTimezoneOffset()}`;
       dateFormats[key] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
       const text = dateFormats[key].format(date);
-      // French writes the first day of a month as an ordinal, which Intl does not.
-      return locale === 'fr-CA' && 'day' in DATE_STYLES[style]
-        ? text.replace(/\b1(?=\s)/, '1er')
-        : text;
+      return locale === 'fr-CA' ? applyFrenchTypography(text, style) : text;
     },
     formatNumber(value, style) {
       numberFormats[style] ??= new Intl.NumberFormat(locale, NUMBER_STYLES[style]);

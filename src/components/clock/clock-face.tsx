@@ -58,7 +58,11 @@ export function ClockFace({ figures, summary, seconds }: ClockFaceProps): ReactE
           </View>
           <Text
             variant={figures.length === 1 ? 'title' : 'label'}
-            className="font-semibold text-night-foreground"
+            // A long caption wraps before it reaches the house in the scene.
+            className={mergeClassNames(
+              'font-semibold text-night-foreground',
+              figures.length === 1 && 'pr-20',
+            )}
           >
             {unit}
           </Text>

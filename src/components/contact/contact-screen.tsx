@@ -50,6 +50,14 @@ export function ContactScreen(): ReactElement {
     >
       <RecipientCard name={contactName} address={contactAddress} />
       <TopicField control={control} />
+      {hasSaveFailed && (
+        <AnnouncedBanner
+          icon={CircleAlert}
+          tone="destructive"
+          message={t('contact.draft.saveFailed')}
+          action={{ label: t('common.tryAgain'), onPress: () => void persistDraft() }}
+        />
+      )}
       <TextField
         control={control}
         name="message"
@@ -62,14 +70,6 @@ export function ContactScreen(): ReactElement {
         multiline
         className="max-h-60 min-h-40"
       />
-      {hasSaveFailed && (
-        <AnnouncedBanner
-          icon={CircleAlert}
-          tone="destructive"
-          message={t('contact.draft.saveFailed')}
-          action={{ label: t('common.tryAgain'), onPress: () => void persistDraft() }}
-        />
-      )}
       <TextField
         control={control}
         name="replyAddress"

@@ -54,7 +54,7 @@ export function StackHeader({ title, children }: HeaderProps): ReactElement {
           variant="title"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="flex-1 text-[20px]"
+          className="flex-1 py-1.5 text-[20px]"
         >
           {title}
         </Text>

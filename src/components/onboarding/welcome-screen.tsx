@@ -29,7 +29,18 @@ export function WelcomeScreen(): ReactElement {
   const isFocused = useIsFocused();
 
   return (
-    <Screen header={null}>
+    <Screen
+      header={null}
+      footer={
+        <>
+          <Button
+            label={t('onboarding.start')}
+            onPress={() => router.navigate('/onboarding/role')}
+          />
+          <SkipButton />
+        </>
+      }
+    >
       {isFocused && <StatusBar style="light" />}
       <View className="bg-night" style={{ height: insets.top }} />
       <ScrollView bounces={false} contentContainerClassName="grow">
@@ -57,14 +68,6 @@ export function WelcomeScreen(): ReactElement {
           ))}
         </View>
       </ScrollView>
-      <View className="gap-1 px-6 pt-3 pb-2">
-        <Button
-          label={t('onboarding.start')}
-          className="min-h-14"
-          onPress={() => router.navigate('/onboarding/role')}
-        />
-        <SkipButton />
-      </View>
     </Screen>
   );
 }
