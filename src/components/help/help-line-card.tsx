@@ -12,10 +12,9 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tones';
 import type { HelpLine } from '@/domain/content/item-schemas';
+import { preventHyphenBreaks } from '@/domain/text-normalization';
 import { useIsTextLarge } from '@/hooks/use-environment';
 import type { PhoneActions } from '@/hooks/use-phone-actions';
-
-const WORD_JOINER = '\u2060';
 
 type HelpLineCardProps = {
   line: Omit<HelpLine, 'id'>;
@@ -85,7 +84,7 @@ export function HelpLineCard({
 function PhoneButton({ label, ...props }: ComponentProps<typeof Button>): ReactElement {
   return (
     <Button
-      label={label.replaceAll('-', `-${WORD_JOINER}`)}
+      label={preventHyphenBreaks(label)}
       aria-label={label}
       className="max-w-full grow px-2"
       {...props}

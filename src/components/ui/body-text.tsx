@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { parseTextBlocks } from '@/domain/content/text-blocks';
 import { parseTextSpans, type TextSpan } from '@/domain/content/text-spans';
+import { preventHyphenBreaks } from '@/domain/text-normalization';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { usePhoneActions } from '@/hooks/use-phone-actions';
 
@@ -27,11 +28,12 @@ export function BodyText({ body, variant = 'body' }: BodyTextProps): ReactElemen
       <Text
         key={index}
         role="link"
+        aria-label={span.text}
         variant={variant}
         className="font-semibold text-primary underline"
         onPress={() => openSpan(span)}
       >
-        {span.text}
+        {span.kind === 'phoneNumber' ? preventHyphenBreaks(span.text) : span.text}
       </Text>
     );
   }
