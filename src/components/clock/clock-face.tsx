@@ -61,7 +61,7 @@ export function ClockFace({ figures, summary, seconds }: ClockFaceProps): ReactE
             // A long caption wraps before it reaches the house in the scene.
             className={mergeClassNames(
               'font-semibold text-night-foreground',
-              figures.length === 1 && 'pr-20',
+              figures.length === 1 && 'pr-14',
             )}
           >
             {unit}
